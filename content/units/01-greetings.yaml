@@ -54,6 +54,7 @@ lessons:
         english: Goodbye
         context: It sends the person who is leaving on their way "with safety".
         formal: ilā l-liqā’
+        reply: god-keep-you-safe
 
   - id: catching-up
     title: Catching up

@@ -283,6 +283,7 @@ lessons:
           woman:
             syllables: ṭa.LI.ba
             arabic: طالبة
+            stressException: A formal borrowing that keeps the stress it had before its first vowel shortened.
         doubt: The feminine is heard both as ṭaliba and as ṭalba; check which to teach.
       - id: here
         syllables: HI.na
