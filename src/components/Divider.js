@@ -1,0 +1,15 @@
+import {StyleSheet, View} from 'react-native';
+
+import {useTheme} from '../config/theme';
+
+/** A horizontal rule on a card. */
+export default function Divider({style}) {
+  const {colors} = useTheme();
+  return (
+    <View style={[styles.divider, {backgroundColor: colors.divider}, style]} />
+  );
+}
+
+const styles = StyleSheet.create({
+  divider: {height: 1, alignSelf: 'stretch'},
+});
