@@ -1,0 +1,33 @@
+/**
+ * Something that the player can play.
+ *
+ * @typedef {object} AudioClip
+ * @property {string} id
+ * @property {string | null} speakerName Null for the learner's own recording.
+ * @property {number} durationMs
+ * @property {number[]} peaks
+ * @property {import('./types').Utterance} [utterance] Set for course audio.
+ * @property {string} [filePath] Set for a recording.
+ */
+
+/** @returns {AudioClip} */
+export function createCourseClip(utterance) {
+  return {
+    id: utterance.audioKey,
+    speakerName: utterance.audioSpeaker,
+    durationMs: utterance.audioDurationMs,
+    peaks: utterance.audioPeaks,
+    utterance,
+  };
+}
+
+/** @returns {AudioClip} */
+export function createRecordingClip(recording) {
+  return {
+    id: recording.id,
+    speakerName: recording.voiceName,
+    durationMs: recording.durationMs,
+    peaks: recording.peaks,
+    filePath: recording.filePath,
+  };
+}

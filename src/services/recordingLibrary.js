@@ -1,0 +1,84 @@
+import {nanoid} from 'nanoid/non-secure';
+import pLimit from 'p-limit';
+import {addRecording, computePeaks} from '../domain/recordings';
+import {formatDatetime} from '../domain/time';
+import {RECORDING_INDEX_FORMAT} from './recordFormats';
+import {parseStoredValue} from './storedFormat';
+
+/** @typedef {import('../domain/types').Recording} Recording */
+
+const RECORDING_DIRECTORY = 'recordings';
+const INDEX_PATH = `${RECORDING_DIRECTORY}/index.json`;
+
+/**
+ * Stores the learner's and the family's recordings. They have their own index
+ * file, outside the record, so that no backup can include them.
+ */
+export function createRecordingLibrary({fileSystem}) {
+  const serialize = pLimit(1);
+
+  /** @returns {Promise<Recording[]>} */
+  async function loadRecordings() {
+    if (fileSystem.getSize(INDEX_PATH) === null) {
+      return [];
+    }
+    const index = JSON.parse(await fileSystem.readText(INDEX_PATH));
+    return parseStoredValue(RECORDING_INDEX_FORMAT, index).recordings;
+  }
+
+  /** Writes the new index, then removes the files that it no longer names. */
+  function updateRecordings(update) {
+    return serialize(async () => {
+      const previousRecordings = await loadRecordings();
+      const recordings = update(previousRecordings);
+      const index = {schemaVersion: RECORDING_INDEX_FORMAT.version, recordings};
+      await fileSystem.writeText(INDEX_PATH, JSON.stringify(index));
+      const retainedRecordings = new Set(recordings);
+      for (const recording of previousRecordings) {
+        if (!retainedRecordings.has(recording)) {
+          await fileSystem.removeFile(recording.filePath);
+        }
+      }
+      return recordings;
+    });
+  }
+
+  /**
+   * Stores a recorder's result. An empty file is refused and replaces nothing.
+   *
+   * @param {{uri: string, durationMs: number, levels: number[]}} recorderResult
+   * @param {Pick<Recording, 'wordId' | 'romanized' | 'voiceName'>} subject
+   * @returns {Promise<Recording[]>} Every recording, the new one last.
+   */
+  async function saveRecording({uri, durationMs, levels}, subject) {
+    const id = nanoid();
+    const filePath = `${RECORDING_DIRECTORY}/${id}.m4a`;
+    await fileSystem.importFile(uri, filePath);
+    if (!fileSystem.getSize(filePath)) {
+      await fileSystem.removeFile(filePath);
+      throw new Error(`recording ${uri}: file size is 0 bytes`);
+    }
+    const recording = {
+      id,
+      ...subject,
+      filePath,
+      durationMs: Math.round(durationMs),
+      peaks: computePeaks(levels),
+      createdAt: formatDatetime(Date.now()),
+    };
+    return updateRecordings(recordings => addRecording(recordings, recording));
+  }
+
+  /** @returns {Promise<Recording[]>} The remaining recordings. */
+  function deleteRecordings(recordingIds) {
+    return updateRecordings(recordings =>
+      recordings.filter(recording => !recordingIds.includes(recording.id)),
+    );
+  }
+
+  function deleteAllRecordings() {
+    return serialize(() => fileSystem.removeDirectory(RECORDING_DIRECTORY));
+  }
+
+  return {loadRecordings, saveRecording, deleteRecordings, deleteAllRecordings};
+}
