@@ -1,0 +1,16 @@
+import {createApiClient} from './apiClient';
+import {createAudioCache} from './audioCache';
+import {createManifestCache} from './manifestCache';
+import {createRecordingLibrary} from './recordingLibrary';
+import {createRecordRepository} from './recordRepository';
+
+export function createServices({storage, fileSystem, transport}) {
+  const apiClient = createApiClient(transport);
+  return {
+    apiClient,
+    audioCache: createAudioCache({fileSystem, apiClient}),
+    manifestCache: createManifestCache({storage}),
+    recordingLibrary: createRecordingLibrary({fileSystem}),
+    recordRepository: createRecordRepository({storage, fileSystem}),
+  };
+}

@@ -1,0 +1,94 @@
+import pLimit from 'p-limit';
+import {createEmptyRecord} from '../domain/learnerRecord';
+import {logBackgroundError} from './logBackgroundError';
+
+export const SAVE_RETRY_DELAY_MS = 2000;
+
+/**
+ * Owns the learner's record. `record` changes only after storage has
+ * acknowledged the write, so no screen shows progress that a crash would lose.
+ *
+ * @param {import('./createAppStore').SliceContext} context
+ */
+export function createRecordSlice({set, get, adapters, services}) {
+  const {recordRepository, recordingLibrary} = services;
+  const serialize = pLimit(1);
+
+  /** Repeats `write` until it succeeds, with `isSaveFailing` set meanwhile. */
+  async function retryWrite(write) {
+    for (;;) {
+      try {
+        const result = await write();
+        set({isSaveFailing: false});
+        return result;
+      } catch {
+        set({isSaveFailing: true});
+        await new Promise(resolve => setTimeout(resolve, SAVE_RETRY_DELAY_MS));
+      }
+    }
+  }
+
+  async function saveRecord(record) {
+    const storedRecord = await retryWrite(() =>
+      recordRepository.saveRecord(record),
+    );
+    set({record: storedRecord, hasProfile: true});
+  }
+
+  /** Removes what a reset, an interrupted reset or an iOS reinstall leaves. */
+  async function removeProfileData() {
+    await adapters.tokenStore.deleteToken();
+    await recordingLibrary.deleteAllRecordings();
+    await recordRepository.removeOtherSegments([]);
+  }
+
+  return {
+    /** @type {import('../domain/types').LearnerRecord} */
+    record: createEmptyRecord(),
+    hasProfile: false,
+    isSaveFailing: false,
+
+    /** Rejects when the stored record is unreadable, and then changes nothing. */
+    async loadRecord() {
+      const record = await recordRepository.loadRecord();
+      if (record) {
+        set({record, hasProfile: true});
+      } else {
+        await removeProfileData().catch(logBackgroundError);
+      }
+    },
+
+    createProfile() {
+      return serialize(() => saveRecord(get().record));
+    },
+
+    /**
+     * Stores `update(record)` with one write. It resolves once the write has
+     * succeeded. An update that was queued behind a reset is dropped.
+     */
+    updateRecord(update) {
+      return serialize(async () => {
+        const {record, hasProfile} = get();
+        const updatedRecord = hasProfile ? update(record) : record;
+        if (updatedRecord !== record) {
+          await saveRecord(updatedRecord);
+        }
+      });
+    },
+
+    /** Returns the app to the fresh-install state. The server's backup stays. */
+    async resetAllProgress() {
+      await serialize(async () => {
+        await retryWrite(recordRepository.removeRecord);
+        await removeProfileData().catch(logBackgroundError);
+        set({
+          record: createEmptyRecord(),
+          hasProfile: false,
+          recordings: [],
+          launchStatus: 'ready',
+        });
+      });
+      await get().rescheduleReminders();
+    },
+  };
+}
