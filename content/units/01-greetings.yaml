@@ -135,7 +135,7 @@ lessons:
         context: Literally a hundred out of a hundred, often said with a thumbs-up.
         formal: 3alā aḥsan ḥāl
       - id: so-so
-        syllables: NUṢṢ NUṢṢ
+        syllables: NUṢ.ṣi NUṢṢ
         arabic: نص نص
         english: So-so
         context: Literally "half half", an honest answer that invites a friend to ask more.
@@ -237,7 +237,7 @@ lessons:
         arabic: من فضلك
         english: Please
         context: Add it to the start or the end of any request.
-        formal: min faḍlik
+        formal: min faḍlika
         dependsOn: listener
         forms:
           woman:
@@ -264,7 +264,7 @@ lessons:
         arabic: بعد إذنك
         english: With your permission
         context: Say it as you squeeze past someone or step out of a room.
-        formal: ba3da idhnik
+        formal: ba3da idhnika
         reply: come-in
         dependsOn: listener
         forms:
@@ -318,23 +318,23 @@ lessons:
         english: Who?
         context: Call it through the door when the bell rings.
         formal: man
-      - id: "yes"
+      - id: 'yes'
         syllables: AY.wa
         arabic: أيوه
-        english: "Yes"
+        english: 'Yes'
         context: It agrees with someone, and also shows that you are listening.
         formal: na3am
-      - id: "no"
+      - id: 'no'
         syllables: LA’
         arabic: لأ
-        english: "No"
+        english: 'No'
         context: Cut it off sharply with a catch in the throat, and soften it with thanks.
         formal: lā
       - id: come-in
         syllables: it.FAḌ.ḍal
         arabic: اتفضل
         english: Come in, go ahead
-        context: "Say it whenever you offer something: a doorway, a seat or money."
+        context: 'Say it whenever you offer something: a doorway, a seat or money.'
         formal: tafaḍḍal
         reply: thank-you
         dependsOn: listener

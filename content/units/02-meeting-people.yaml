@@ -162,10 +162,10 @@ lessons:
             syllables: bi.tit.kal.LI.mu 3A.ra.bi?
             arabic: بتتكلموا عربي؟
       - id: a-little
-        syllables: SHWAY.ya
+        syllables: shu.WAY.ya
         arabic: شوية
         english: A little
-        context: "A modest amount of anything: language, sugar or time."
+        context: 'A modest amount of anything: language, sugar or time.'
         formal: qalīlan
       - id: i-am-learning
         syllables: bat.3AL.lim
@@ -225,6 +225,9 @@ lessons:
           woman:
             syllables: ḥaḍ.RI.tik
             arabic: حضرتك
+          group:
+            syllables: ḥa.ḍa.RAT.ku
+            arabic: حضراتكو
       - id: what-do-you-do
         syllables: bi.tish.TA.ghal ĒH?
         arabic: بتشتغل إيه؟
@@ -236,6 +239,9 @@ lessons:
           woman:
             syllables: bi.tish.TA.gha.li ĒH?
             arabic: بتشتغلي إيه؟
+          group:
+            syllables: bi.tish.TA.gha.lu ĒH?
+            arabic: بتشتغلوا إيه؟
       - id: work
         syllables: SHUGHL
         arabic: شغل
@@ -371,7 +377,7 @@ dialogue:
       english: You speak Arabic well!
     - id: at-a-party-modesty
       role: Visitor
-      syllables: SHWAY.ya, A.na bat.3AL.lim
+      syllables: shu.WAY.ya, A.na bat.3AL.lim
       arabic: شوية، أنا باتعلم
       english: A little. I'm learning.
     - id: at-a-party-job-question

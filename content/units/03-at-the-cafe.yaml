@@ -45,7 +45,7 @@ lessons:
         formal: qahwa
       - id: water
         syllables: MAY.ya
-        arabic: مية
+        arabic: مَيّة
         english: Water
         context: A cold glass of it arrives beside every hot drink.
         formal: mā’
@@ -227,7 +227,7 @@ lessons:
         context: Use it to add one more thing to your order.
         formal: ayḍan
       - id: that-is-all
-        syllables: BASS KI.da
+        syllables: BAS.si KI.da
         arabic: بس كده
         english: That's all
         context: It tells the server that your order is complete.
@@ -324,7 +324,7 @@ dialogue:
     - id: a-glass-of-tea-water
       role: Customer
       syllables: MUM.kin MAY.ya ka.MĀN?
-      arabic: ممكن مية كمان؟
+      arabic: ممكن مَيّة كمان؟
       english: Could I have water as well?
     - id: a-glass-of-tea-serving
       role: Waiter

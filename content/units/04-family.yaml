@@ -254,6 +254,9 @@ lessons:
           woman:
             syllables: SHA.ba.hik
             arabic: شبهك
+          group:
+            syllables: sha.BAH.ku
+            arabic: شبهكو
       - id: give-my-regards
         syllables: sal.LIM.li 3A.la
         arabic: سلملي على
@@ -321,7 +324,7 @@ dialogue:
       role: Colleague
       syllables: ma SHĀ’ al.LĀH, SHA.ba.hak ’A.wi!
       arabic: ما شاء الله، شبهك قوي!
-      english: What a blessing! They look just like you!
+      english: What a blessing! She looks just like you!
     - id: a-photo-from-home-regards
       role: Colleague
       syllables: sal.LIM.li 3A.la MĀ.ma

@@ -240,7 +240,7 @@ lessons:
         formal: tis3ūn
       - id: hundred
         syllables: MIY.ya
-        arabic: مية
+        arabic: مِيّة
         english: A hundred
         context: Ten tens, and just one vowel away from the word for water.
         formal: mi’a

@@ -141,7 +141,7 @@ lessons:
         formal: zayt
       - id: bottle
         syllables: ’i.ZĀ.za
-        arabic: إزازة
+        arabic: قزازة
         english: Bottle
         context: Put it before "water" when you want some to carry with you.
         formal: zujāja

@@ -19,7 +19,7 @@ lessons:
             syllables: ga.3Ā.na
             arabic: جعانة
       - id: the-food-is-ready
-        syllables: il-AKL GĀ.hiz
+        syllables: il-AK.li GĀ.hiz
         arabic: الأكل جاهز
         english: The food is ready
         context: This call from the kitchen brings everyone to the table.
@@ -207,6 +207,9 @@ lessons:
           woman:
             syllables: naw.LĪ.ni
             arabic: ناوليني
+          group:
+            syllables: naw.LŪ.ni
+            arabic: ناولوني
       - id: salt
         syllables: MALḤ
         arabic: ملح

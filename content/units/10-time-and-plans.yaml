@@ -181,18 +181,12 @@ lessons:
         english: Who's calling?
         context: Literally "who is with me?", for a voice you do not recognise.
         formal: man al-mutakallim
-      - id: i-cannot-hear-you
-        syllables: mish SAM.3ak
-        arabic: مش سامعك
-        english: I can't hear you
-        context: A man says this when the line breaks up or the street is too loud.
-        formal: lā asma3uk
-        dependsOn: listener
-        forms:
-          woman:
-            syllables: mish SAM.3ik
-            arabic: مش سامعك
-        doubt: These forms are for a male speaker; a woman says mish sam3āk to a man and mish sam3āki to a woman.
+      - id: you-are-breaking-up
+        syllables: iṣ-ṢŌT biy.’AṬ.ṭa3
+        arabic: الصوت بيقطع
+        english: You're breaking up
+        context: Say it when the signal is weak and you catch only every other word.
+        formal: aṣ-ṣawt yataqaṭṭa3
       - id: wrong-number
         syllables: in-NIM.ra GHA.laṭ
         arabic: النمرة غلط
@@ -269,7 +263,7 @@ lessons:
         arabic: على مهلك
         english: Take your time
         context: The kind thing to tell a friend who is rushing to reach you.
-        formal: 3alā mahlik
+        formal: 3alā mahlika
         dependsOn: listener
         forms:
           woman:

@@ -235,7 +235,7 @@ lessons:
       - id: help-me
         syllables: sa.3ID.ni
         arabic: ساعدني
-        english: Give me a hand
+        english: Help me (with a task)
         context: Add a "please" and use it for a heavy bag or a confusing form.
         formal: sā3idnī
         dependsOn: listener
@@ -274,11 +274,11 @@ lessons:
         context: Dial 122 to reach them, or look for a white uniform in summer.
         formal: ash-shurṭa
       - id: i-lost-my-passport
-        syllables: il-bas.BŌR ḌĀ3
-        arabic: الباسبور ضاع
-        english: The passport is lost
+        syllables: bas.BŌ.ri ḌĀ3
+        arabic: باسبوري ضاع
+        english: I lost my passport
         context: Say it at the police station when your travel document has gone missing.
-        formal: ḍā3a jawāz as-safar
+        formal: ḍā3a jawāz safarī
       - id: leave-me-alone
         syllables: SIB.ni f-ḤĀ.li
         arabic: سيبني في حالي
@@ -415,7 +415,7 @@ dialogue:
   lines:
     - id: something-for-a-cold-symptoms
       role: Customer
-      syllables: 3AN.di BARD wi ṣu.DĀ3
+      syllables: 3AN.di BAR.di w-ṣu.DĀ3
       arabic: عندي برد وصداع
       english: I have a cold and a headache.
     - id: something-for-a-cold-fever-question
@@ -425,9 +425,9 @@ dialogue:
       english: Get well soon! Is there any fever?
     - id: something-for-a-cold-request
       role: Customer
-      syllables: LA’, BASS miḥ.TĀ.ga mu.SAK.kin
-      arabic: لأ، بس محتاجة مسكن
-      english: No, but I need a painkiller.
+      syllables: LA’, miḥ.TĀ.ga mu.SAK.kin BASS
+      arabic: لأ، محتاجة مسكن بس
+      english: No, I just need a painkiller.
     - id: something-for-a-cold-allergy-question
       role: Pharmacist
       syllables: 3AN.dik ḥa.sa.SIY.ya?

@@ -280,21 +280,6 @@ lessons:
             syllables: rab.BI.na y3az.ZĪ.ku
             arabic: ربنا يعزيكو
         doubt: Check with a Coptic speaker which reply is usual.
-      - id: stay-strong
-        syllables: SHID.di ḤĒ.lak
-        arabic: شد حيلك
-        english: Stay strong
-        context: Say it with a hand on the shoulder of someone facing a loss or a hard test.
-        formal: taḥalla biṣ-ṣabr
-        reply: strength-is-from-god
-        dependsOn: listener
-        forms:
-          woman:
-            syllables: SHID.di ḤĒ.lik
-            arabic: شدي حيلك
-          group:
-            syllables: SHID.du ḤIL.ku
-            arabic: شدوا حيلكو
 
   - id: everyday-blessings
     title: Everyday blessings
@@ -356,6 +341,21 @@ lessons:
         english: Let's hope so, Lord
         context: Say it with a glance upwards whenever someone wishes you well.
         formal: āmīn
+      - id: stay-strong
+        syllables: SHID.di ḤĒ.lak
+        arabic: شد حيلك
+        english: Stay strong
+        context: Say it with a hand on the shoulder of someone facing a loss or a hard test.
+        formal: taḥalla biṣ-ṣabr
+        reply: strength-is-from-god
+        dependsOn: listener
+        forms:
+          woman:
+            syllables: SHID.di ḤĒ.lik
+            arabic: شدي حيلك
+          group:
+            syllables: SHID.du ḤIL.ku
+            arabic: شدوا حيلكو
       - id: strength-is-from-god
         syllables: ish-SHID.da 3A.la LLĀH
         arabic: الشدة على الله
@@ -373,7 +373,7 @@ dialogue:
   lines:
     - id: congratulating-the-family-congratulations
       role: Guest
-      syllables: ALF mab.RŪK!
+      syllables: AL.fi mab.RŪK!
       arabic: ألف مبروك!
       english: A thousand congratulations!
     - id: congratulating-the-family-congratulations-reply
@@ -393,7 +393,7 @@ dialogue:
       english: The light is yours. Where's the bride?
     - id: congratulating-the-family-pointing
       role: Brother of the bride
-      syllables: hi.NĀK, GAMB MĀ.ma
+      syllables: hi.NĀK, GAM.bi MĀ.ma
       arabic: هناك، جنب ماما
       english: Over there, next to Mum.
     - id: congratulating-the-family-compliment
