@@ -1,0 +1,49 @@
+package publish
+
+import (
+	"fmt"
+	"slices"
+
+	"bolbol/server/internal/content/clips"
+	"bolbol/server/internal/content/course"
+)
+
+// selectPublishable returns the part of source to publish, in which every utterance has a clip.
+func selectPublishable(source course.Course, library clips.Library, isRecordedOnly bool) (course.Course, error) {
+	if !isRecordedOnly {
+		if missing := library.FindMissingClips(source.Utterances()); len(missing) > 0 {
+			return course.Course{}, fmt.Errorf("%w\nimport these clips, or pass --recorded-only", missing)
+		}
+		return source, nil
+	}
+	recorded := selectRecordedLessons(source, library)
+	if len(recorded.Units) == 0 {
+		firstLesson := source.Lessons()[0]
+		return course.Course{}, fmt.Errorf("first lesson %q is not fully recorded; %w",
+			firstLesson.ID, library.FindMissingClips(firstLesson.Utterances()))
+	}
+	return recorded, nil
+}
+
+// selectRecordedLessons stops at the first lesson with a missing clip. A unit
+// keeps its dialogue when that and all its lessons are recorded.
+func selectRecordedLessons(source course.Course, library clips.Library) course.Course {
+	isIncomplete := func(lesson course.Lesson) bool { return len(library.FindMissingClips(lesson.Utterances())) > 0 }
+	var recorded course.Course
+	for _, unit := range source.Units {
+		incompleteIndex := slices.IndexFunc(unit.Lessons, isIncomplete)
+		if incompleteIndex >= 0 || len(library.FindMissingClips(unit.Dialogue.Utterances())) > 0 {
+			unit.Dialogue = course.Dialogue{}
+		}
+		if incompleteIndex >= 0 {
+			unit.Lessons = unit.Lessons[:incompleteIndex]
+		}
+		if len(unit.Lessons) > 0 {
+			recorded.Units = append(recorded.Units, unit)
+		}
+		if incompleteIndex >= 0 {
+			break
+		}
+	}
+	return recorded
+}
