@@ -36,7 +36,9 @@ module.exports = {
       ...sharedOptions,
       displayName: 'node',
       testRegex: NODE_TEST_PATTERNS,
-      transform: {'\\.m?js$': 'babel-jest'},
+      transform: {
+        '\\.m?js$': ['babel-jest', {caller: {preserveEnvVars: true}}],
+      },
       transformIgnorePatterns: ['/node_modules/(?!get-port/)'],
     },
     createPlatformProject('ios', ['**/*.test.js']),

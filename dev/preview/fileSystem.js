@@ -1,0 +1,66 @@
+import {openFileStore} from './fileStore';
+
+/** Loads a `fileSystem` adapter whose files survive a reload, as blob URLs. */
+export async function loadBrowserFileSystem() {
+  const store = await openFileStore();
+  /** @type {Map<string, {blob: Blob, uri: string}>} Serves the synchronous methods. */
+  const files = new Map();
+
+  function forgetFile(path) {
+    URL.revokeObjectURL(files.get(path)?.uri);
+    files.delete(path);
+  }
+
+  function cacheFile(path, blob) {
+    forgetFile(path);
+    files.set(path, {blob, uri: URL.createObjectURL(blob)});
+  }
+
+  async function writeFile(path, content) {
+    const blob = new Blob([content]);
+    await store.putFile(path, blob);
+    cacheFile(path, blob);
+  }
+
+  async function removeFile(path) {
+    await store.deleteFile(path);
+    forgetFile(path);
+  }
+
+  function listDescendantPaths(directoryPath) {
+    return [...files.keys()].filter(path =>
+      path.startsWith(`${directoryPath}/`),
+    );
+  }
+
+  for (const {path, blob} of await store.listFiles()) {
+    cacheFile(path, blob);
+  }
+
+  return {
+    // An absent file gets a URI that fails to load, as on a phone.
+    getUri: path => files.get(path)?.uri ?? `blob:${location.origin}/${path}`,
+    getSize: path => files.get(path)?.blob.size ?? null,
+    listFileNames: directoryPath =>
+      listDescendantPaths(directoryPath)
+        .map(path => path.slice(directoryPath.length + 1))
+        .filter(name => !name.includes('/')),
+    async readText(path) {
+      if (!files.has(path)) {
+        throw new Error(`file "${path}" does not exist`);
+      }
+      return files.get(path).blob.text();
+    },
+    writeText: writeFile,
+    writeBytes: writeFile,
+    async importFile(sourceUri, path) {
+      const response = await fetch(sourceUri);
+      await writeFile(path, await response.blob());
+      URL.revokeObjectURL(sourceUri);
+    },
+    removeFile,
+    async removeDirectory(directoryPath) {
+      await Promise.all(listDescendantPaths(directoryPath).map(removeFile));
+    },
+  };
+}

@@ -1,0 +1,126 @@
+import {expect} from '@playwright/test';
+
+const RECORD_KEY = 'bolbol.record';
+
+/** The app's clock at launch, far from midnight so that no test spans two days. */
+export const DEFAULT_NOW = '2027-03-10T09:00:00.000Z';
+
+/** Does what a phone and its owner do around the app, in the page's browser. */
+export function createAppDriver({page, previewUrl, defaultBackend, fontScale}) {
+  const context = page.context();
+  let appUrl = null;
+
+  async function launch() {
+    await page.goto(appUrl);
+    await expect(page.getByRole('button').first()).toBeVisible();
+  }
+
+  /** Quits the app, to an empty page of the same origin and storage. */
+  async function quit() {
+    const blankUrl = `${previewUrl}/blank`;
+    await page.route(
+      blankUrl,
+      route => route.fulfill({contentType: 'text/html', body: ''}),
+      {
+        times: 1,
+      },
+    );
+    await page.goto(blankUrl);
+  }
+
+  async function writeRecord(record) {
+    const text = typeof record === 'string' ? record : JSON.stringify(record);
+    await quit();
+    await page.evaluate(
+      ([key, value]) => localStorage.setItem(key, value),
+      [RECORD_KEY, text],
+    );
+  }
+
+  /** Fetches from Node, which the browser's offline mode does not affect. */
+  async function servePreviewFile(route) {
+    await route.fulfill({response: await route.fetch()});
+  }
+
+  return {
+    /**
+     * Launches the app and waits for its first button. Call it once a test.
+     *
+     * @param {object} [options]
+     * @param {string | number | Date} [options.now] The clock runs on from here.
+     * @param {object | string} [options.record] Stored before launch; a string as it is.
+     * @param {'granted' | 'denied'} [options.microphone]
+     * @param {'light' | 'dark'} [options.colorScheme]
+     * @param {{width: number, height: number}} [options.viewport]
+     * @param {{apiUrl: string}} [options.backend] From `startIsolatedBackend`.
+     */
+    async open({
+      now = DEFAULT_NOW,
+      record,
+      microphone = 'granted',
+      colorScheme,
+      viewport,
+      backend = defaultBackend,
+    } = {}) {
+      appUrl = `${previewUrl}/?${new URLSearchParams({apiUrl: backend.apiUrl, fontScale})}`;
+      await page.clock.install({time: now});
+      await context.grantPermissions(
+        microphone === 'granted' ? ['microphone'] : [],
+      );
+      if (colorScheme) {
+        await page.emulateMedia({colorScheme});
+      }
+      if (viewport) {
+        await page.setViewportSize(viewport);
+      }
+      if (record) {
+        await writeRecord(record);
+      }
+      await launch();
+    },
+
+    /** Quits and launches the app, keeping its data. */
+    relaunch: launch,
+
+    /** Relaunches the app with no record, file or token. */
+    async reinstall() {
+      await quit();
+      await page.evaluate(async () => {
+        localStorage.clear();
+        for (const {name} of await indexedDB.databases()) {
+          await new Promise(resolve => {
+            indexedDB.deleteDatabase(name).onsuccess = resolve;
+          });
+        }
+      });
+      await launch();
+    },
+
+    /** Relaunches the open app on `record`, keeping its files and token. */
+    async seedRecord(record) {
+      await writeRecord(record);
+      await launch();
+    },
+
+    /** Returns the stored record, or null. Poll it after an action that saves. */
+    async readRecord() {
+      return JSON.parse(
+        await page.evaluate(key => localStorage.getItem(key), RECORD_KEY),
+      );
+    },
+
+    /** Moves the clock forward; each timer that falls due fires once. */
+    advanceClock: durationMs => page.clock.fastForward(durationMs),
+
+    /** Turns on airplane mode. The app itself still launches. */
+    async goOffline() {
+      await context.route(`${previewUrl}/**`, servePreviewFile);
+      await context.setOffline(true);
+    },
+
+    async goOnline() {
+      await context.setOffline(false);
+      await context.unrouteAll({behavior: 'wait'});
+    },
+  };
+}

@@ -1,0 +1,89 @@
+import {mkdir, mkdtemp, readFile, readdir, writeFile} from 'node:fs/promises';
+import path from 'node:path';
+import {expect, test} from '@playwright/test';
+import YAML from 'yaml';
+import {
+  COURSE_DIRECTORY,
+  publishCourse,
+} from '../../dev/backend/goCommands.mjs';
+import {startBackend} from '../../dev/backend/index.mjs';
+
+/**
+ * @callback EditUnits
+ * @param {object[]} units The parsed files of content/units, in course order.
+ * @returns {object[]} The units to publish.
+ */
+
+async function readUnits() {
+  const unitsDirectory = path.join(COURSE_DIRECTORY, 'units');
+  const fileNames = (await readdir(unitsDirectory))
+    .filter(name => name.endsWith('.yaml'))
+    .sort();
+  return Promise.all(
+    fileNames.map(async name =>
+      YAML.parse(await readFile(path.join(unitsDirectory, name), 'utf8')),
+    ),
+  );
+}
+
+/** Writes an edited course among the test's output, and returns its directory. */
+async function writeEditedCourse(editUnits) {
+  const courseDirectory = await mkdtemp(test.info().outputPath('course-'));
+  const unitsDirectory = path.join(courseDirectory, 'units');
+  await mkdir(unitsDirectory);
+  for (const [index, unit] of editUnits(await readUnits()).entries()) {
+    const fileName = `${String(index + 1).padStart(2, '0')}-${unit.id}.yaml`;
+    await writeFile(path.join(unitsDirectory, fileName), YAML.stringify(unit));
+  }
+  return courseDirectory;
+}
+
+/**
+ * Starts a backend that accepts requests from `previewUrl`.
+ *
+ * @param {string} previewUrl
+ * @param {{editUnits?: EditUnits, environment?: Record<string, string>}} [options]
+ */
+export async function startTestBackend(
+  previewUrl,
+  {editUnits, environment} = {},
+) {
+  const backend = await startBackend({
+    courseDirectory: editUnits && (await writeEditedCourse(editUnits)),
+    environment: {ALLOWED_ORIGINS: previewUrl, ...environment},
+  });
+  const findLastMail = email => backend.mails.findLast(({to}) => to === email);
+
+  return {
+    ...backend,
+
+    async readManifest() {
+      const response = await fetch(`${backend.apiUrl}/manifest`);
+      return response.json();
+    },
+
+    /** Waits until `email` has a mail, and returns its newest `{to, subject, text}`. */
+    async waitForMail(email) {
+      await expect
+        .poll(() => findLastMail(email), `mail to ${email}`)
+        .toBeDefined();
+      return findLastMail(email);
+    },
+  };
+}
+
+/** Starts a backend for one test, which may change its course. */
+export async function startEditableBackend(previewUrl, options) {
+  const backend = await startTestBackend(previewUrl, options);
+  return {
+    ...backend,
+
+    /** @param {EditUnits} [editUnits] Defaults to the unchanged course. */
+    async publishCourse(editUnits = units => units) {
+      await publishCourse(
+        await writeEditedCourse(editUnits),
+        backend.contentDirectory,
+      );
+    },
+  };
+}
