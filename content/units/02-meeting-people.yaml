@@ -16,7 +16,7 @@ lessons:
         syllables: IN.ta
         arabic: إنت
         english: You (informal)
-        context: This is how you address friends, children and people your own age.
+        context: The familiar way to address friends, children and people of the same age.
         formal: anta
         dependsOn: listener
         forms:

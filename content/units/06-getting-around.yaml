@@ -290,7 +290,6 @@ lessons:
         arabic: رصيف
         english: Platform
         context: It is where you wait for a train, and also the pavement in the street.
-        formal: raṣīf
       - id: bag
         syllables: SHAN.ṭa
         arabic: شنطة
