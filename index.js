@@ -1,0 +1,5 @@
+import {registerRootComponent} from 'expo';
+import {createDeviceAdapters} from './src/adapters';
+import {createApp} from './src/App';
+
+registerRootComponent(createApp(createDeviceAdapters()));
