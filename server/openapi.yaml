@@ -382,7 +382,6 @@ components:
         - method_not_allowed
         - request_timeout
         - email_taken
-        - length_required
         - backup_conflict
         - payload_too_large
         - unsupported_encoding
