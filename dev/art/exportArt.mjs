@@ -44,10 +44,17 @@ function createSvg(content, width = 100, height = 100) {
 }
 
 /** Returns a square SVG of 208 units with the mascot centered at `scale`. */
-function createMascotSvg({pose = 'default', scale = 1, filter, background = ''}) {
+function createMascotSvg({
+  pose = 'default',
+  scale = 1,
+  filter,
+  background = '',
+}) {
+  // The silhouette filter cuts out pale areas, which suits only eye and wing.
+  const bellyRule = filter === 'silhouette' ? '#belly {fill: #000}' : '';
   const offset = (208 * (1 - scale)) / 2;
   return createSvg(
-    `<style>.pose {display: none} .pose.${pose} {display: inline}</style>
+    `<style>.pose {display: none} .pose.${pose} {display: inline} ${bellyRule}</style>
     ${background}
     <g transform="translate(${offset} ${offset}) scale(${scale})" ${filter ? `filter="url(#${filter})"` : ''}>
       ${readSource('mascot.svg')}
@@ -101,13 +108,20 @@ function exportIcons() {
   const icons = {
     'icon.png': {scale: 0.8, background},
     'adaptive-icon.png': {scale: adaptiveScale},
-    'adaptive-icon-monochrome.png': {scale: adaptiveScale, filter: 'silhouette'},
+    'adaptive-icon-monochrome.png': {
+      scale: adaptiveScale,
+      filter: 'silhouette',
+    },
     'splash-icon.png': {scale: 0.8, filter: 'outline'},
   };
   for (const [fileName, options] of Object.entries(icons)) {
     writePng(fileName, createMascotSvg(options), ICON_WIDTH);
   }
-  writePng('notification-icon.png', createMascotSvg({filter: 'silhouette'}), 96);
+  writePng(
+    'notification-icon.png',
+    createMascotSvg({filter: 'silhouette'}),
+    96,
+  );
 }
 
 exportMascots();

@@ -43,6 +43,7 @@ export default function AppText({
 
   return (
     <Text
+      aria-level={textProps.role === 'heading' ? 1 : undefined}
       maxFontSizeMultiplier={maxScale}
       style={{
         ...textStyle,

@@ -22,7 +22,11 @@ const PIECES = Array.from({length: PIECE_COUNT}, (_, index) => {
       [side]: `${((seed * HORIZONTAL_STEP) % 1) * SIDE_PERCENT}%`,
       top: `${((seed * VERTICAL_STEP) % 1) * 90}%`,
     },
-    shape: {width: size, height: size, transform: [{rotate: `${index * 67}deg`}]},
+    shape: {
+      width: size,
+      height: size,
+      transform: [{rotate: `${index * 67}deg`}],
+    },
   };
 });
 

@@ -40,5 +40,10 @@ export default function Halo({color, pulsing}) {
 }
 
 const styles = StyleSheet.create({
-  halo: {position: 'absolute', inset: 0, borderRadius: radii.pill, opacity: 0.22},
+  halo: {
+    position: 'absolute',
+    inset: 0,
+    borderRadius: radii.pill,
+    opacity: 0.22,
+  },
 });

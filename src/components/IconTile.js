@@ -35,7 +35,9 @@ export default function IconTile({
         },
         style,
       ]}>
-      {icon && <Icon name={icon} size={Math.round(size * 0.55)} color={color} />}
+      {icon && (
+        <Icon name={icon} size={Math.round(size * 0.55)} color={color} />
+      )}
       {glyph && (
         <AppText variant="heading" color={color} maxFontSizeMultiplier={1.2}>
           {glyph}

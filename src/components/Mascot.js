@@ -31,7 +31,12 @@ const POSE_SOURCES = {
  * @param {boolean} [props.outlined] A pale outline for dark backgrounds;
  *   defaults to true in the dark theme.
  */
-export default function Mascot({pose = 'default', size = 156, outlined, style}) {
+export default function Mascot({
+  pose = 'default',
+  size = 156,
+  outlined,
+  style,
+}) {
   const {isDark} = useTheme();
   return (
     <Image

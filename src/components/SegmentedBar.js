@@ -30,7 +30,11 @@ export default function SegmentedBar({
 
   return (
     <View
-      {...getProgressProps({label, value: completedCount, maxValue: totalCount})}
+      {...getProgressProps({
+        label,
+        value: completedCount,
+        maxValue: totalCount,
+      })}
       style={[styles.bar, style]}>
       {segmentProgresses.map((progress, index) => (
         <ProgressBar

@@ -12,7 +12,10 @@ const FADED_SOURCE = require('../../assets/images/skyline-faded.png');
 export default function Skyline({faded = false, style}) {
   return (
     <View aria-hidden style={[styles.frame, style]}>
-      <Image source={faded ? FADED_SOURCE : PLAIN_SOURCE} style={styles.image} />
+      <Image
+        source={faded ? FADED_SOURCE : PLAIN_SOURCE}
+        style={styles.image}
+      />
     </View>
   );
 }

@@ -26,7 +26,7 @@ const lightColors = {
   divider: '#E6F3FA',
   textStrong: '#0F3F5E',
   text: '#1C5B83',
-  textMuted: '#41708F',
+  textMuted: '#3D6B89',
   link: '#0868A8',
   successText: '#06684B',
   successBackground: '#D5F9EC',
@@ -149,7 +149,15 @@ export const typography = {
   label: createTextStyle(fonts.bold, 13, 18),
 };
 
-export const spacing = {xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 32, section: 14};
+export const spacing = {
+  xs: 4,
+  sm: 8,
+  md: 12,
+  lg: 16,
+  xl: 20,
+  xxl: 32,
+  section: 14,
+};
 
 export const radii = {button: 16, card: 20, panel: 32, bubble: 18, pill: 999};
 
