@@ -15,5 +15,11 @@ export function FakeTimePicker({value, onChange, label}) {
     }
   }
 
-  return <TextInput accessibilityLabel={label} value={value} onChangeText={handleChangeText} />;
+  return (
+    <TextInput
+      accessibilityLabel={label}
+      value={value}
+      onChangeText={handleChangeText}
+    />
+  );
 }

@@ -6,7 +6,11 @@
  */
 export function createFakeAudioPlayer({fileSystem, lifecycle}) {
   const playbacks = [];
-  const state = {isAutoFinishEnabled: true, playError: null, activePlayback: null};
+  const state = {
+    isAutoFinishEnabled: true,
+    playError: null,
+    activePlayback: null,
+  };
 
   function endPlayback(outcome) {
     state.activePlayback?.resolve(outcome);
@@ -16,7 +20,9 @@ export function createFakeAudioPlayer({fileSystem, lifecycle}) {
   function startPlayback({uri, rate, onStart, reject}) {
     if (state.playError || !fileSystem.getContentByUri(uri)?.length) {
       state.activePlayback = null;
-      reject(state.playError ?? new Error(`audio file "${uri}" is missing or empty`));
+      reject(
+        state.playError ?? new Error(`audio file "${uri}" is missing or empty`),
+      );
       return;
     }
     playbacks.push({uri, rate});

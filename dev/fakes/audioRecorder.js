@@ -7,7 +7,10 @@ const LEVEL_INTERVAL_MS = 50;
 /** Returns levels that rise and fall like one spoken word. */
 function createLevels(durationMs) {
   const length = Math.round(durationMs / LEVEL_INTERVAL_MS);
-  return Array.from({length}, (_, index) => 0.8 * Math.sin((Math.PI * (index + 0.5)) / length));
+  return Array.from(
+    {length},
+    (_, index) => 0.8 * Math.sin((Math.PI * (index + 0.5)) / length),
+  );
 }
 
 /**
@@ -16,9 +19,17 @@ function createLevels(durationMs) {
  * 1,200 ms) or until `maxDurationMs`. Its file lands in `fileSystem`, outside
  * the app's directory.
  *
- * @param {{fileSystem: object, lifecycle: object, permission?: string, promptAnswer?: string}} options
+ * @param {object} options Also takes `permission` and `promptAnswer`.
+ * @param {object} options.fileSystem
+ * @param {object} options.lifecycle
+ * @param {object} [options.audioPlayer] Stopped when a recording starts.
  */
-export function createFakeAudioRecorder({fileSystem, lifecycle, ...permissionOptions}) {
+export function createFakeAudioRecorder({
+  fileSystem,
+  lifecycle,
+  audioPlayer,
+  ...permissionOptions
+}) {
   const permission = createFakePermission(permissionOptions);
   const state = {
     fileBytes: DEFAULT_FILE_BYTES,
@@ -43,7 +54,10 @@ export function createFakeAudioRecorder({fileSystem, lifecycle, ...permissionOpt
     }
     state.recordingCount += 1;
     const uri = `file:///cache/recording-${state.recordingCount}.m4a`;
-    fileSystem.addExternalFile(uri, new Uint8Array(state.fileBytes).fill(state.recordingCount));
+    fileSystem.addExternalFile(
+      uri,
+      new Uint8Array(state.fileBytes).fill(state.recordingCount),
+    );
     endRecording({uri, durationMs, levels: createLevels(durationMs)});
   }
 
@@ -57,12 +71,20 @@ export function createFakeAudioRecorder({fileSystem, lifecycle, ...permissionOpt
     ...permission,
     record({maxDurationMs, onLevel}) {
       endRecording(null);
+      audioPlayer?.stop();
       return new Promise((resolve, reject) => {
-        const limitTimer = setTimeout(() => completeRecording(maxDurationMs), maxDurationMs);
+        const limitTimer = setTimeout(
+          () => completeRecording(maxDurationMs),
+          maxDurationMs,
+        );
         state.activeRecording = {resolve, onLevel, limitTimer};
         permission.getPermission().then(status => {
           if (status !== 'granted') {
-            reject(new Error(`microphone permission is "${status}", expected "granted"`));
+            reject(
+              new Error(
+                `microphone permission is "${status}", expected "granted"`,
+              ),
+            );
             endRecording(null);
           }
         });

@@ -6,7 +6,8 @@ export function createFakeFileSystem() {
   const externalFiles = new Map();
   const state = {containerIndex: 1, writeError: null};
 
-  const getUri = path => `file:///container-${state.containerIndex}/Documents/bolbol/${path}`;
+  const getUri = path =>
+    `file:///container-${state.containerIndex}/Documents/bolbol/${path}`;
   const listPathsIn = directoryPath =>
     [...files.keys()].filter(path => path.startsWith(`${directoryPath}/`));
 
@@ -21,7 +22,10 @@ export function createFakeFileSystem() {
     getUri,
     getSize(path) {
       const content = files.get(path);
-      const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
+      const bytes =
+        typeof content === 'string'
+          ? new TextEncoder().encode(content)
+          : content;
       return bytes?.length ?? null;
     },
     listFileNames: directoryPath =>
@@ -33,7 +37,9 @@ export function createFakeFileSystem() {
         throw new Error(`file "${path}" does not exist`);
       }
       const content = files.get(path);
-      return typeof content === 'string' ? content : new TextDecoder().decode(content);
+      return typeof content === 'string'
+        ? content
+        : new TextDecoder().decode(content);
     },
     writeText: writeFile,
     writeBytes: writeFile,

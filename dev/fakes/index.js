@@ -1,3 +1,4 @@
+import {createFakeApi} from '../fakeApi';
 import {createFakeAudioPlayer} from './audioPlayer';
 import {createFakeAudioRecorder} from './audioRecorder';
 import {FakeTimePicker} from './FakeTimePicker';
@@ -34,13 +35,21 @@ export {
  * @param {object} [overrides] Adapters to use in place of new fakes.
  */
 export function createFakeAdapters(overrides = {}) {
-  const {fileSystem = createFakeFileSystem(), lifecycle = createFakeLifecycle()} = overrides;
+  const {
+    fileSystem = createFakeFileSystem(),
+    lifecycle = createFakeLifecycle(),
+    audioPlayer = createFakeAudioPlayer({fileSystem, lifecycle}),
+  } = overrides;
   return {
     storage: createFakeStorage(),
     tokenStore: createFakeTokenStore(),
     fileSystem,
-    audioPlayer: createFakeAudioPlayer({fileSystem, lifecycle}),
-    audioRecorder: createFakeAudioRecorder({fileSystem, lifecycle}),
+    audioPlayer,
+    audioRecorder: createFakeAudioRecorder({
+      fileSystem,
+      lifecycle,
+      audioPlayer,
+    }),
     notifications: createFakeNotifications(),
     network: createFakeNetwork(),
     lifecycle,
@@ -48,6 +57,7 @@ export function createFakeAdapters(overrides = {}) {
     keepAwake: createFakeKeepAwake(),
     systemSettings: createFakeSystemSettings(),
     TimePicker: FakeTimePicker,
+    transport: createFakeApi().transport,
     ...overrides,
   };
 }

@@ -6,7 +6,10 @@
  *
  * @param {{permission?: PermissionStatus, promptAnswer?: PermissionStatus}} [options]
  */
-export function createFakePermission({permission = 'undetermined', promptAnswer = 'granted'} = {}) {
+export function createFakePermission({
+  permission = 'undetermined',
+  promptAnswer = 'granted',
+} = {}) {
   const state = {permission, promptAnswer, promptCount: 0};
   return {
     getPermission: async () => state.permission,

@@ -12,7 +12,12 @@ const countBytes = text => new TextEncoder().encode(text).length;
  */
 export function createFakeStorage(initialItems = {}) {
   const items = new Map(Object.entries(initialItems));
-  const state = {writeDelayMs: 0, writeError: null, readError: null, writeCount: 0};
+  const state = {
+    writeDelayMs: 0,
+    writeError: null,
+    readError: null,
+    writeCount: 0,
+  };
 
   async function beginWrite() {
     if (state.writeDelayMs > 0) {

@@ -1,4 +1,6 @@
-import DateTimePicker, {DateTimePickerAndroid} from '@react-native-community/datetimepicker';
+import DateTimePicker, {
+  DateTimePickerAndroid,
+} from '@react-native-community/datetimepicker';
 import dayjs from 'dayjs';
 import {Platform} from 'react-native';
 

@@ -88,7 +88,13 @@ export function createAudioPlayer({audioSession, lifecycle}) {
       }
       return new Promise((resolve, reject) => {
         activeRequest = {resolve, reject};
-        startRequest(activeRequest, {uri, rate, onStart, onEnd: endPlayback, onError: failPlayback});
+        startRequest(activeRequest, {
+          uri,
+          rate,
+          onStart,
+          onEnd: endPlayback,
+          onError: failPlayback,
+        });
       });
     },
     stop,

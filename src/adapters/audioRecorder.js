@@ -65,11 +65,16 @@ export function createAudioRecorder({
   // and both systems resume a paused recorder until it is released.
   async function runRequest(request) {
     // Unlike the library's methods, the constructor takes the platform's options flattened.
-    const recorder = new NativeRecorder({...RECORDING_OPTIONS, ...RECORDING_OPTIONS[Platform.OS]});
+    const recorder = new NativeRecorder({
+      ...RECORDING_OPTIONS,
+      ...RECORDING_OPTIONS[Platform.OS],
+    });
     let recording = null;
     try {
       await recorder.prepareToRecordAsync(RECORDING_OPTIONS);
-      recording = request.hasEnded ? null : await captureRecording(recorder, request);
+      recording = request.hasEnded
+        ? null
+        : await captureRecording(recorder, request);
       return recording;
     } finally {
       const {uri} = recorder;

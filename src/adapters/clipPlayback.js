@@ -30,7 +30,10 @@ function pollForPause(player, onPause) {
  * @param {(error: Error) => void} clip.onError
  * @returns {() => void} Removes the clip's listener and timers.
  */
-export function startClipPlayback(player, {uri, rate, onStart, onEnd, onError}) {
+export function startClipPlayback(
+  player,
+  {uri, rate, onStart, onEnd, onError},
+) {
   let phase = 'loading';
   let pausePollTimer;
 
@@ -44,21 +47,22 @@ export function startClipPlayback(player, {uri, rate, onStart, onEnd, onError}) 
     }
   }
 
-  // Advancing one phase per event keeps a late `didJustFinish` of the previous
-  // clip from ending this one.
   function handleStatus(status) {
     if (status.error) {
       onError(new Error(`audio file "${uri}" failed to play: ${status.error}`));
-    } else if (phase === 'loading' && status.isLoaded) {
-      phase = 'starting';
-      startPlayer();
+    } else if (phase === 'loading') {
+      // A new clip loads paused: a playing or finished status is the previous clip's.
+      if (status.isLoaded && !status.playing && !status.didJustFinish) {
+        phase = 'starting';
+        startPlayer();
+      }
+    } else if (status.didJustFinish) {
+      onEnd('finished');
     } else if (phase === 'starting' && status.playing) {
       phase = 'playing';
       clearTimeout(startTimer);
       pausePollTimer = pollForPause(player, () => onEnd('interrupted'));
       onStart?.();
-    } else if (phase === 'playing' && status.didJustFinish) {
-      onEnd('finished');
     }
   }
 
@@ -66,7 +70,12 @@ export function startClipPlayback(player, {uri, rate, onStart, onEnd, onError}) 
   const subscription = player.addListener('playbackStatusUpdate', handleStatus);
   player.replace({uri});
   const startTimer = setTimeout(
-    () => onError(new Error(`audio file "${uri}" did not start within ${START_TIMEOUT_MS} ms`)),
+    () =>
+      onError(
+        new Error(
+          `audio file "${uri}" did not start within ${START_TIMEOUT_MS} ms`,
+        ),
+      ),
     START_TIMEOUT_MS,
   );
 

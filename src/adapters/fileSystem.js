@@ -7,7 +7,8 @@ const ROOT_DIRECTORY_NAME = 'bolbol';
 const TEMPORARY_PATH = 'tmp/pending-write';
 
 const getFile = path => new File(Paths.document, ROOT_DIRECTORY_NAME, path);
-const getDirectory = path => new Directory(Paths.document, ROOT_DIRECTORY_NAME, path);
+const getDirectory = path =>
+  new Directory(Paths.document, ROOT_DIRECTORY_NAME, path);
 
 function prepareDestination(path) {
   const file = getFile(path);
@@ -27,7 +28,9 @@ async function writeFile(path, content) {
   temporaryFile.write(content);
   // Android ignores the byte count of a short write, which a full disk causes.
   if (typeof content !== 'string' && temporaryFile.size !== content.length) {
-    throw new Error(`"${path}": wrote ${temporaryFile.size} bytes, expected ${content.length}`);
+    throw new Error(
+      `"${path}": wrote ${temporaryFile.size} bytes, expected ${content.length}`,
+    );
   }
   temporaryFile.moveSync(prepareDestination(path), {overwrite: true});
 }
@@ -51,7 +54,9 @@ export function createFileSystem() {
     listFileNames(directoryPath) {
       const directory = getDirectory(directoryPath);
       const entries = directory.exists ? directory.list() : [];
-      return entries.filter(entry => entry instanceof File).map(file => file.name);
+      return entries
+        .filter(entry => entry instanceof File)
+        .map(file => file.name);
     },
     readText: async path => getFile(path).text(),
     writeText: writeFile,

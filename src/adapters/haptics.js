@@ -26,6 +26,7 @@ export function createHaptics() {
       emitFeedback(AndroidHaptics.Reject, () =>
         Haptics.notificationAsync(NotificationFeedbackType.Error),
       ),
-    signalSelection: () => emitFeedback(AndroidHaptics.Clock_Tick, Haptics.selectionAsync),
+    signalSelection: () =>
+      emitFeedback(AndroidHaptics.Clock_Tick, Haptics.selectionAsync),
   };
 }

@@ -18,7 +18,10 @@ export function createNetwork() {
       return NetInfo.addEventListener(state => {
         const isConnected = state.isConnected !== false;
         const isMetered = state.details?.isConnectionExpensive === true;
-        if (isConnected !== previous?.isConnected || isMetered !== previous?.isMetered) {
+        if (
+          isConnected !== previous?.isConnected ||
+          isMetered !== previous?.isMetered
+        ) {
           previous = {isConnected, isMetered};
           listener(previous);
         }

@@ -21,14 +21,20 @@ async function createAndroidChannel() {
 async function requestSystemPermission() {
   // Android 13 shows no prompt until a channel exists.
   await createAndroidChannel();
-  return Notifications.requestPermissionsAsync({ios: {allowAlert: true, allowSound: true}});
+  return Notifications.requestPermissionsAsync({
+    ios: {allowAlert: true, allowSound: true},
+  });
 }
 
 async function scheduleReminder({date, title, body}) {
   if (date.getTime() - Date.now() >= MIN_LEAD_TIME_MS) {
     await Notifications.scheduleNotificationAsync({
       content: {title, body, sound: true},
-      trigger: {type: Notifications.SchedulableTriggerInputTypes.DATE, date, channelId: CHANNEL_ID},
+      trigger: {
+        type: Notifications.SchedulableTriggerInputTypes.DATE,
+        date,
+        channelId: CHANNEL_ID,
+      },
     });
   }
 }
@@ -78,7 +84,8 @@ export function createNotifications() {
         }
       }
 
-      const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
+      const subscription =
+        Notifications.addNotificationResponseReceivedListener(handleResponse);
       handleResponse(Notifications.getLastNotificationResponse());
       return () => subscription.remove();
     },

@@ -31,7 +31,9 @@ function addFinishTimeout(finalStatus) {
     const message = `recorder did not finish within ${FINISH_TIMEOUT_MS} ms of stop()`;
     timer = setTimeout(() => reject(new Error(message)), FINISH_TIMEOUT_MS);
   });
-  return Promise.race([finalStatus, timeout]).finally(() => clearTimeout(timer));
+  return Promise.race([finalStatus, timeout]).finally(() =>
+    clearTimeout(timer),
+  );
 }
 
 /** Samples levels until the request ends or the recorder finishes by itself. */
@@ -68,7 +70,10 @@ export async function captureRecording(recorder, request) {
   const levels = await collectLevels(recorder, request, finalStatus);
 
   // The duration reads 0 after stop().
-  const durationMs = Math.min(recorder.getStatus().durationMillis, request.maxDurationMs);
+  const durationMs = Math.min(
+    recorder.getStatus().durationMillis,
+    request.maxDurationMs,
+  );
   await recorder.stop();
   if (request.isCanceled) {
     return null;
@@ -79,5 +84,7 @@ export async function captureRecording(recorder, request) {
   if (status.hasError) {
     throw new Error(`recorder failed after ${durationMs} ms: ${status.error}`);
   }
-  return request.hasEnded && !request.isCanceled ? {uri: status.url, durationMs, levels} : null;
+  return request.hasEnded && !request.isCanceled
+    ? {uri: status.url, durationMs, levels}
+    : null;
 }
