@@ -26,12 +26,25 @@ async function readUnits() {
   );
 }
 
+/** Removes replies to words that an edit removed, which would fail the publish. */
+function removeDanglingReplies(units) {
+  const words = units
+    .flatMap(unit => unit.lessons)
+    .flatMap(lesson => lesson.words);
+  const wordIds = new Set(words.map(word => word.id));
+  for (const word of words.filter(({reply}) => !wordIds.has(reply))) {
+    delete word.reply;
+  }
+}
+
 /** Writes an edited course among the test's output, and returns its directory. */
 async function writeEditedCourse(editUnits) {
   const courseDirectory = await mkdtemp(test.info().outputPath('course-'));
   const unitsDirectory = path.join(courseDirectory, 'units');
   await mkdir(unitsDirectory);
-  for (const [index, unit] of editUnits(await readUnits()).entries()) {
+  const units = editUnits(await readUnits());
+  removeDanglingReplies(units);
+  for (const [index, unit] of units.entries()) {
     const fileName = `${String(index + 1).padStart(2, '0')}-${unit.id}.yaml`;
     await writeFile(path.join(unitsDirectory, fileName), YAML.stringify(unit));
   }
