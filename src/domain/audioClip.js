@@ -1,3 +1,5 @@
+import {findFamilyRecording} from './recordings';
+
 /**
  * Something that the player can play.
  *
@@ -30,4 +32,12 @@ export function createRecordingClip(recording) {
     peaks: recording.peaks,
     filePath: recording.filePath,
   };
+}
+
+/** Returns the family recording of `utterance` when there is one, else its course clip. */
+export function selectReferenceClip(recordings, utterance) {
+  const familyRecording = findFamilyRecording(recordings, utterance);
+  return familyRecording
+    ? createRecordingClip(familyRecording)
+    : createCourseClip(utterance);
 }

@@ -17,3 +17,11 @@ export function getLocalDate(timeMs) {
 export function addDays(date, dayCount) {
   return formatDatetime(Date.parse(date) + dayCount * DAY_MS).slice(0, 10);
 }
+
+/** Returns the seven dates of the week that contains `date`, Monday first. */
+export function listWeekDates(date) {
+  const daysSinceMonday = (new Date(date).getUTCDay() + 6) % 7;
+  return Array.from({length: 7}, (_, index) =>
+    addDays(date, index - daysSinceMonday),
+  );
+}

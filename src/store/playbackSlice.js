@@ -17,7 +17,7 @@ export function createPlaybackSlice({set, get, adapters, services}) {
       }
     };
     const isOwnRecording = clip.speakerName === null;
-    reportStatus('loading');
+    reportStatus('playing');
     try {
       const uri = clip.utterance
         ? await services.audioCache.resolveUri(clip.utterance)
@@ -27,7 +27,6 @@ export function createPlaybackSlice({set, get, adapters, services}) {
       }
       const outcome = await audioPlayer.play(uri, {
         rate: isOwnRecording ? 1 : get().record.settings.playbackRate,
-        onStart: () => reportStatus('playing'),
       });
       reportStatus(null);
       return outcome;
@@ -38,7 +37,7 @@ export function createPlaybackSlice({set, get, adapters, services}) {
   }
 
   return {
-    /** @type {{clipId: string, status: 'loading' | 'playing' | 'failed'} | null} */
+    /** @type {{clipId: string, status: 'playing' | 'failed'} | null} */
     playback: null,
 
     /**

@@ -1,7 +1,6 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, useEffect, useEffectEvent, useId, useMemo} from 'react';
-import {createCourseClip, createRecordingClip} from '../domain/audioClip';
-import {findFamilyRecording} from '../domain/recordings';
+import {selectReferenceClip} from '../domain/audioClip';
 import {useAppStore} from './AppContext';
 
 /**
@@ -24,24 +23,19 @@ export function useAudioPlayback() {
   return {playClips, stopPlayback};
 }
 
-/** @returns {'loading' | 'playing' | 'failed' | 'idle'} */
+/** @returns {'playing' | 'failed' | 'idle'} */
 export function usePlaybackStatus(clip) {
   return useAppStore(({playback}) =>
     playback?.clipId === clip.id ? playback.status : 'idle',
   );
 }
 
-/** Returns the family recording of `utterance` when there is one, else its course clip. */
+/** Returns the clip that plays for `utterance`: a family recording or the course's. */
 export function useReferenceClip(utterance) {
-  const familyRecording = useAppStore(state =>
-    findFamilyRecording(state.recordings, utterance),
-  );
+  const recordings = useAppStore(state => state.recordings);
   return useMemo(
-    () =>
-      familyRecording
-        ? createRecordingClip(familyRecording)
-        : createCourseClip(utterance),
-    [familyRecording, utterance],
+    () => selectReferenceClip(recordings, utterance),
+    [recordings, utterance],
   );
 }
 

@@ -1,0 +1,83 @@
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {spacing} from '../config/theme';
+import {selectReferenceClip} from '../domain/audioClip';
+import {listWordForms, selectWordForm} from '../domain/wordForms';
+import {useAppStore} from '../store/AppContext';
+import {useAudioPlayback} from '../store/useAudioPlayback';
+import AppText from './AppText';
+import Bubble from './Bubble';
+import ChipGroup from './ChipGroup';
+import FamilyVoiceCredit from './FamilyVoiceCredit';
+import {formatPerson} from './formatText';
+import PlayButton from './PlayButton';
+import RomanizedText from './RomanizedText';
+import ScriptDetails from './ScriptDetails';
+import SpeedButton from './SpeedButton';
+
+/**
+ * A word with its meaning, forms, audio controls and context line. It belongs
+ * in a Panel, with the word's id as its `key`.
+ * @param {object} props
+ * @param {import('../domain/types').Word} props.word
+ * @param {'large' | 'medium'} [props.buttonSize]
+ */
+export default function WordPresentation({word, buttonSize = 'large'}) {
+  const speakerForm = useAppStore(state => state.record.settings.speakerForm);
+  const recordings = useAppStore(state => state.recordings);
+  const {playClips} = useAudioPlayback();
+  const forms = listWordForms(word);
+  const [form, setForm] = useState(selectWordForm(word, speakerForm));
+  const {utterance} = form;
+
+  function playUtterance(selectedUtterance) {
+    playClips([selectReferenceClip(recordings, selectedUtterance)]);
+  }
+
+  function selectPerson(person) {
+    const selectedForm = forms.find(candidate => candidate.person === person);
+    setForm(selectedForm);
+    playUtterance(selectedForm.utterance);
+  }
+
+  return (
+    <>
+      <View style={styles.texts}>
+        <RomanizedText utterance={utterance} />
+        <ScriptDetails
+          utterance={utterance}
+          formalEquivalent={word.formalEquivalent}
+        />
+        <AppText variant="lead" centered>
+          {word.english}
+        </AppText>
+      </View>
+      {forms.length > 1 && (
+        <ChipGroup
+          centered
+          compact={forms.length > 2}
+          label="Form"
+          options={forms.map(option => ({
+            value: option.person,
+            label: formatPerson(option),
+          }))}
+          value={form.person}
+          onChange={selectPerson}
+        />
+      )}
+      <View style={styles.controls}>
+        <SpeedButton onChange={() => playUtterance(utterance)} />
+        <PlayButton utterance={utterance} size={buttonSize} />
+      </View>
+      <FamilyVoiceCredit utterance={utterance} />
+      {word.context && <Bubble style={styles.context}>{word.context}</Bubble>}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  texts: {alignSelf: 'stretch', gap: spacing.xs},
+  controls: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+  context: {alignSelf: 'stretch'},
+});

@@ -1,0 +1,2 @@
+export const accountScreens = [];
+export const signInScreens = [];

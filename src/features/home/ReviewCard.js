@@ -1,0 +1,57 @@
+import {useNavigation} from '@react-navigation/native';
+import {StyleSheet, View} from 'react-native';
+
+import AppText from '../../components/AppText';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import {formatDueTime} from '../../components/formatText';
+import IconTile from '../../components/IconTile';
+import {spacing} from '../../config/theme';
+
+function describeReviews({dueItems, nextDueMs, nowMs}) {
+  if (dueItems.length > 0) {
+    const recognitionCount = dueItems.filter(
+      item => item.skill === 'recognize',
+    ).length;
+    const productionCount = dueItems.length - recognitionCount;
+    return `${recognitionCount} to hear, ${productionCount} to say`;
+  }
+  return nextDueMs === null
+    ? 'Finish a lesson to start reviews'
+    : `Nothing due, next at ${formatDueTime(nextDueMs, nowMs)}`;
+}
+
+/** Takes the result of `useDueItems`. */
+export default function ReviewCard({dueItems, nextDueMs, nowMs}) {
+  const navigation = useNavigation();
+  return (
+    <Card style={styles.card}>
+      <IconTile icon="refresh" fill="coral" />
+      <View style={styles.texts}>
+        <AppText variant="heading">{dueItems.length} due</AppText>
+        <AppText variant="caption">
+          {describeReviews({dueItems, nextDueMs, nowMs})}
+        </AppText>
+      </View>
+      <Button
+        compact
+        label="Review"
+        disabled={dueItems.length === 0}
+        onPress={() => navigation.navigate('Review')}
+        style={styles.button}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  // The large grow factor leaves the button its own width unless it wraps.
+  texts: {flexGrow: 100, flexBasis: 120},
+  button: {flexGrow: 1},
+});

@@ -1,0 +1,2 @@
+export {default as RecoveryScreen} from './RecoveryScreen';
+export {default as SaveFailureBanner} from './SaveFailureBanner';
