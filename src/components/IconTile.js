@@ -31,6 +31,7 @@ export default function IconTile({
           width: size,
           height: size,
           borderRadius: size * 0.375,
+          borderBottomLeftRadius: bubbleShape.borderBottomLeftRadius,
           backgroundColor: colors[fill],
         },
         style,
@@ -49,5 +50,5 @@ export default function IconTile({
 }
 
 const styles = StyleSheet.create({
-  tile: {...bubbleShape, alignItems: 'center', justifyContent: 'center'},
+  tile: {alignItems: 'center', justifyContent: 'center'},
 });

@@ -11,6 +11,7 @@ import Icon from './Icon';
  * @param {string} [props.icon]
  * @param {React.ReactNode} [props.leading] Shown in place of an icon.
  * @param {string} props.title
+ * @param {'body' | 'bodyStrong' | 'subheading'} [props.titleVariant]
  * @param {string} [props.subtitle]
  * @param {React.ReactNode} [props.trailing] Wraps below the title when the row
  *   is too narrow. It can be a control only if the row has no `onPress`.
@@ -23,6 +24,7 @@ export default function ListRow({
   icon,
   leading,
   title,
+  titleVariant = 'body',
   subtitle,
   trailing,
   accessory,
@@ -41,7 +43,9 @@ export default function ListRow({
       {leading}
       <View style={styles.content}>
         <View style={styles.texts}>
-          <AppText color={titleColor}>{title}</AppText>
+          <AppText variant={titleVariant} color={titleColor}>
+            {title}
+          </AppText>
           {subtitle && <AppText variant="caption">{subtitle}</AppText>}
         </View>
         {trailing}

@@ -65,14 +65,25 @@ export default function Notice({
 const styles = StyleSheet.create({
   notice: {
     alignSelf: 'stretch',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
     gap: spacing.md,
     padding: spacing.md,
     borderRadius: radii.card,
   },
-  message: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
-  stacked: {flexDirection: 'column', alignItems: 'stretch'},
+  message: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  stacked: {width: '100%', flexDirection: 'column', alignItems: 'stretch'},
   texts: {flexShrink: 1},
   actions: {
+    flexShrink: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'flex-end',

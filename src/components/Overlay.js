@@ -33,7 +33,7 @@ export default function Overlay({visible, label, onClose, children}) {
           aria-hidden
           tabIndex={-1}
           onPress={onClose}
-          style={StyleSheet.absoluteFill}
+          style={styles.backdrop}
         />
         <SurfaceContext value="surface">{children}</SurfaceContext>
       </KeyboardAvoidingView>
@@ -43,4 +43,10 @@ export default function Overlay({visible, label, onClose, children}) {
 
 const styles = StyleSheet.create({
   layer: {flex: 1},
+  backdrop: {
+    position: 'absolute',
+    inset: 0,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
 });

@@ -18,7 +18,7 @@ const styles = StyleSheet.create({
   panel: {
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.lg,
+    gap: spacing.md,
     padding: spacing.xl,
     borderRadius: radii.panel,
   },

@@ -1,7 +1,11 @@
 import {render, screen, userEvent} from '@testing-library/react-native';
+import {loadAsync} from 'expo-font';
 import {AccessibilityInfo} from 'react-native';
 
+import {fontSources} from '../config/fontSources';
 import TextField from './TextField';
+
+beforeAll(() => loadAsync(fontSources));
 
 test('TextField masks a password', () => {
   render(<TextField label="Password" password />);
