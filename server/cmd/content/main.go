@@ -32,6 +32,7 @@ func newRootCommand() *cobra.Command {
 	}
 	root.AddCommand(
 		newValidateCommand(),
+		newExportRecordingScriptCommand(),
 		newImportAudioCommand(),
 		newPublishCommand(),
 		newListClipsCommand(),

@@ -59,10 +59,6 @@ func Decode(ctx context.Context, path string) (Samples, error) {
 
 // EncodeMP3 returns the samples as a mono MP3 file. Equal samples give equal bytes.
 func EncodeMP3(ctx context.Context, samples Samples) ([]byte, error) {
-	input, err := binary.Append(nil, binary.LittleEndian, []float32(samples))
-	if err != nil {
-		return nil, fmt.Errorf("serialize samples: %w", err)
-	}
 	// FFmpeg writes the header that gives the duration and encoder delay only to a seekable file.
 	directory, err := os.MkdirTemp("", "bolbol-clip-")
 	if err != nil {
@@ -70,12 +66,21 @@ func EncodeMP3(ctx context.Context, samples Samples) ([]byte, error) {
 	}
 	defer os.RemoveAll(directory)
 	path := filepath.Join(directory, "clip.mp3")
-	if _, err := runFFmpeg(ctx, input,
-		"-f", "f32le", "-ar", strconv.Itoa(SampleRate), "-ac", "1", "-i", "pipe:0",
+	if _, err := pipeToFFmpeg(ctx, samples,
 		"-c:a", "libmp3lame", "-b:a", mp3Bitrate, "-id3v2_version", "0", "-bitexact", "file:"+path); err != nil {
 		return nil, err
 	}
 	return os.ReadFile(path)
+}
+
+// pipeToFFmpeg runs FFmpeg with the samples as its input.
+func pipeToFFmpeg(ctx context.Context, samples Samples, outputArguments ...string) ([]byte, error) {
+	input, err := binary.Append(nil, binary.LittleEndian, []float32(samples))
+	if err != nil {
+		return nil, fmt.Errorf("serialize samples: %w", err)
+	}
+	inputArguments := []string{"-f", "f32le", "-ar", strconv.Itoa(SampleRate), "-ac", "1", "-i", "pipe:0"}
+	return runFFmpeg(ctx, input, append(inputArguments, outputArguments...)...)
 }
 
 func runFFmpeg(ctx context.Context, input []byte, arguments ...string) ([]byte, error) {

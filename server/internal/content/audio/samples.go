@@ -2,7 +2,6 @@ package audio
 
 import (
 	"math"
-	"slices"
 	"time"
 )
 
@@ -13,11 +12,7 @@ const (
 	frameDuration = 10 * time.Millisecond
 	frameLength   = SampleRate / int(time.Second/frameDuration)
 
-	silenceDBFS     = -100.0
-	targetLevelDBFS = -20.0
-	maxPeakDBFS     = -1.0
-	// levelGateDB excludes the pauses and weak consonants from the speech level.
-	levelGateDB = 15.0
+	silenceDBFS = -100.0
 
 	clippingAmplitude = 0.97
 	maxClippedRatio   = 0.005
@@ -45,31 +40,6 @@ func (samples Samples) IsClipped() bool {
 		}
 	}
 	return float64(clippedCount) > maxClippedRatio*float64(len(samples))
-}
-
-// MeasureSpeechLevel returns the RMS level in dBFS of the frames within levelGateDB of the loudest.
-func (samples Samples) MeasureSpeechLevel() float64 {
-	levels := samples.measureFrameLevels()
-	gate := slices.Max(levels) - levelGateDB
-	levels = slices.DeleteFunc(levels, func(level float64) bool { return level < gate })
-	totalPower := 0.0
-	for _, level := range levels {
-		totalPower += math.Pow(10, level/10)
-	}
-	return convertPowerToDB(totalPower / float64(len(levels)))
-}
-
-// Normalize returns a copy at the target speech level, with faded ends so that it does not click.
-func (samples Samples) Normalize() Samples {
-	peak := samples.measurePeak()
-	gainDB := min(targetLevelDBFS-samples.MeasureSpeechLevel(), maxPeakDBFS-convertPowerToDB(peak*peak))
-	gain := math.Pow(10, gainDB/20)
-	normalized := make(Samples, len(samples))
-	for index, sample := range samples {
-		fade := float64(min(index, len(samples)-1-index, frameLength)) / float64(frameLength)
-		normalized[index] = sample * float32(gain*fade)
-	}
-	return normalized
 }
 
 // ComputePeaks returns PeakCount amplitudes from 0 to 100, relative to the highest.

@@ -109,7 +109,10 @@ func formatSegmentTable(segments []audio.Segment, utterances []course.Utterance)
 }
 
 func (importer Importer) encodeClip(ctx context.Context, utterance course.Utterance, samples audio.Samples) (Clip, error) {
-	normalized := samples.Normalize()
+	normalized, err := audio.NormalizeLoudness(ctx, samples)
+	if err != nil {
+		return Clip{}, fmt.Errorf("normalize clip %q: %w", utterance.ClipID, err)
+	}
 	data, err := audio.EncodeMP3(ctx, normalized)
 	if err != nil {
 		return Clip{}, fmt.Errorf("encode clip %q: %w", utterance.ClipID, err)
