@@ -7,6 +7,7 @@ import {
 } from './responses';
 
 const MINUTE_MS = 60_000;
+const DAY_MS = 24 * 60 * MINUTE_MS;
 const RESET_CODE_LIFETIME_MS = 10 * MINUTE_MS;
 const MAX_RESET_ATTEMPT_COUNT = 5;
 const MIN_PASSWORD_LENGTH = 8;
@@ -17,8 +18,11 @@ const normalizeEmail = email => email.trim().toLowerCase();
 
 /** Counts events per email, and refuses once `maxCount` of them are within `windowMs`. */
 function createRateLimit(maxCount, windowMs) {
-  const events = [];
+  let events = [];
   return {
+    clearEvents(email) {
+      events = events.filter(event => event.email !== email);
+    },
     recordEvent: email =>
       events.push({email, expiresAtMs: Date.now() + windowMs}),
     getRefusal(email) {
@@ -62,7 +66,10 @@ export function createAccountService() {
   const accountsByEmail = new Map();
   const accountsByToken = new Map();
   const loginLimit = createRateLimit(10, 15 * MINUTE_MS);
-  const resetLimit = createRateLimit(1, MINUTE_MS);
+  const resetLimits = [
+    createRateLimit(1, MINUTE_MS),
+    createRateLimit(5, DAY_MS),
+  ];
 
   const findAccount = email => accountsByEmail.get(normalizeEmail(email));
 
@@ -128,11 +135,13 @@ export function createAccountService() {
   }
 
   function requestReset({email}) {
-    const refusal = resetLimit.getRefusal(email);
+    const refusal = resetLimits
+      .map(limit => limit.getRefusal(email))
+      .find(Boolean);
     if (refusal) {
       return refusal;
     }
-    resetLimit.recordEvent(email);
+    resetLimits.forEach(limit => limit.recordEvent(email));
     const account = findAccount(email);
     if (account) {
       const expiresAtMs = Date.now() + RESET_CODE_LIFETIME_MS;
@@ -157,6 +166,7 @@ export function createAccountService() {
     }
     account.password = password;
     account.reset = null;
+    loginLimit.clearEvents(email);
     revokeSessions(email);
     return createEmptyResponse();
   }

@@ -2,14 +2,15 @@ import {nanoid} from 'nanoid/non-secure';
 
 import {createErrorResponse, createJsonResponse} from './responses';
 
+const MAX_SNAPSHOT_BYTES = 32 * 1024 * 1024;
+
 function isValidEnvelope(snapshot) {
   return (
     Number.isInteger(snapshot?.schemaVersion) &&
     [snapshot.lessonProgress, snapshot.reviewItems, snapshot.reviewLogs].every(
       Array.isArray,
     ) &&
-    typeof snapshot.settings === 'object' &&
-    snapshot.settings !== null
+    Object.prototype.toString.call(snapshot.settings) === '[object Object]'
   );
 }
 
@@ -37,11 +38,15 @@ export function storeBackup(
 }
 
 export function uploadBackup({account, headers, body: snapshot}) {
+  const json = JSON.stringify(snapshot);
+  if (new TextEncoder().encode(json).length > MAX_SNAPSHOT_BYTES) {
+    return createErrorResponse('payload_too_large');
+  }
   if (!isValidEnvelope(snapshot)) {
     return createErrorResponse('invalid_snapshot');
   }
   const {backup} = account;
-  if (backup && JSON.stringify(backup.snapshot) === JSON.stringify(snapshot)) {
+  if (backup && JSON.stringify(backup.snapshot) === json) {
     return createJsonResponse(200, getReceipt(backup));
   }
   if (backup && headers['if-match'] !== `"${backup.revision}"`) {

@@ -18,6 +18,8 @@ export function subscribeToManifestSocket({baseUrl, WebSocket}, listener) {
   function connect() {
     socket = new WebSocket(url);
     socket.onmessage = handleMessage;
+    // A close event follows every error. A Node socket throws an error that has no handler.
+    socket.onerror = () => {};
     socket.onclose = scheduleReconnect;
   }
 
@@ -42,7 +44,7 @@ export function subscribeToManifestSocket({baseUrl, WebSocket}, listener) {
     clearTimeout(reconnectTimer);
     socket.onmessage = null;
     socket.onclose = null;
-    // React Native ignores close() during the handshake, so such a socket is closed once it opens.
+    // React Native on Android ignores close() during the handshake, so such a socket is closed once it opens.
     if (socket.readyState === WebSocket.CONNECTING) {
       socket.onopen = () => socket.close();
     } else {
