@@ -35,7 +35,8 @@ export function createTestDevice({
     api,
     manifest,
     /** Returns the stored record, or null. */
-    readRecord: () => JSON.parse(adapters.storage.getItems()[RECORD_KEY] ?? null),
+    readRecord: () =>
+      JSON.parse(adapters.storage.getItems()[RECORD_KEY] ?? null),
     setOffline(isOffline) {
       api.setOffline(isOffline);
       adapters.network.setState({isConnected: !isOffline});

@@ -9,7 +9,12 @@ const STATUS_ICONS = {playing: 'volume-high', failed: 'refresh'};
  * @param {import('../domain/audioClip').AudioClip} props.clip
  * @param {string} props.label
  */
-export default function ClipButton({clip, label, icon = 'play', ...buttonProps}) {
+export default function ClipButton({
+  clip,
+  label,
+  icon = 'play',
+  ...buttonProps
+}) {
   const status = usePlaybackStatus(clip);
   const {playClips} = useAudioPlayback();
   return (

@@ -17,7 +17,13 @@ import StrengthBadge from './StrengthBadge';
  * @param {React.ReactNode} [props.accessory] A control at the end of the row.
  * @param {React.ReactNode} [props.children] Shown below the meaning.
  */
-export default function WordRow({word, strength, onPress, accessory, children}) {
+export default function WordRow({
+  word,
+  strength,
+  onPress,
+  accessory,
+  children,
+}) {
   const speakerForm = useAppStore(state => state.record.settings.speakerForm);
   const {utterance} = selectWordForm(word, speakerForm);
   const Content = onPress ? AppPressable : View;

@@ -40,7 +40,10 @@ export function addRecording(recordings, newRecording) {
   const isReplaced = recording =>
     recording.voiceName === newRecording.voiceName &&
     recording[keyName] === newRecording[keyName];
-  return [...recordings.filter(recording => !isReplaced(recording)), newRecording];
+  return [
+    ...recordings.filter(recording => !isReplaced(recording)),
+    newRecording,
+  ];
 }
 
 /** Reduces recorder levels to at most 24 integers, of which the loudest is 100. */

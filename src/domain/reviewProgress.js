@@ -18,7 +18,12 @@ export function recordGrade(record, log) {
         : item,
     ),
     recentLogs: [...record.recentLogs, log],
-    dailyActivity: addActivity(record.dailyActivity, reviewedMs, 'reviewCount', 1),
+    dailyActivity: addActivity(
+      record.dailyActivity,
+      reviewedMs,
+      'reviewCount',
+      1,
+    ),
   });
 }
 
@@ -40,7 +45,12 @@ export function revertGrade(record, {logId, previousItem}) {
       item.id === previousItem.id ? previousItem : item,
     ),
     recentLogs: record.recentLogs.slice(0, -1),
-    dailyActivity: addActivity(record.dailyActivity, reviewedMs, 'reviewCount', -1),
+    dailyActivity: addActivity(
+      record.dailyActivity,
+      reviewedMs,
+      'reviewCount',
+      -1,
+    ),
   });
 }
 

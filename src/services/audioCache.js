@@ -74,7 +74,9 @@ export function createAudioCache({fileSystem, apiClient}) {
     }
 
     await Promise.all(
-      missing.map(utterance => limitConcurrency(downloadUnlessStopped, utterance)),
+      missing.map(utterance =>
+        limitConcurrency(downloadUnlessStopped, utterance),
+      ),
     );
     if (firstError) {
       throw firstError;

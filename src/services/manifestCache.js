@@ -9,7 +9,9 @@ export function createManifestCache({storage}) {
   async function loadEntry() {
     try {
       const entry = JSON.parse(await storage.getItem(MANIFEST_KEY));
-      return entry && {...entry, manifest: manifestSchema.parse(entry.manifest)};
+      return (
+        entry && {...entry, manifest: manifestSchema.parse(entry.manifest)}
+      );
     } catch {
       // An unreadable cache is a cache miss: the server has the manifest.
       return null;

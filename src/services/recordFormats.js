@@ -76,7 +76,12 @@ export const RECORD_FORMAT = defineFormat('record', SCHEMA_VERSION, {
   changeCount: count,
   account: z.object({uid: id, email: z.string()}).nullable(),
   backupLink: z
-    .object({uid: id, revision: id, lastBackupAt: z.string(), changeCount: count})
+    .object({
+      uid: id,
+      revision: id,
+      lastBackupAt: z.string(),
+      changeCount: count,
+    })
     .nullable(),
 });
 

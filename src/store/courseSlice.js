@@ -1,6 +1,9 @@
 import pLimit from 'p-limit';
 import {createCourse} from '../domain/course';
-import {listCourseUtterances, listUpdateUtterances} from '../domain/courseAudio';
+import {
+  listCourseUtterances,
+  listUpdateUtterances,
+} from '../domain/courseAudio';
 import {addMissingItems} from '../domain/lessonProgress';
 import {manifestSchema} from '../services/manifestSchema';
 import {logBackgroundError} from './logBackgroundError';

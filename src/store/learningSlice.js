@@ -6,7 +6,11 @@ import {
   recordLessonCompletion,
   setLessonCheckpoint,
 } from '../domain/lessonProgress';
-import {recordGrade, resetWordItems, revertGrade} from '../domain/reviewProgress';
+import {
+  recordGrade,
+  resetWordItems,
+  revertGrade,
+} from '../domain/reviewProgress';
 import {formatDatetime} from '../domain/time';
 
 /**
@@ -49,7 +53,9 @@ export function createLearningSlice({get}) {
       };
       let previousItem;
       await get().updateRecord(record => {
-        previousItem = record.reviewItems.find(item => item.id === reviewItemId);
+        previousItem = record.reviewItems.find(
+          item => item.id === reviewItemId,
+        );
         return recordGrade(record, log);
       });
       return {logId: log.id, previousItem};

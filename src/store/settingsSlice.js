@@ -20,7 +20,9 @@ export function createSettingsSlice({set, get, adapters}) {
       return [];
     }
     const items = listActiveItems(course, record.reviewItems);
-    return planReminders(items, reminderTime, Date.now()).map(createNotification);
+    return planReminders(items, reminderTime, Date.now()).map(
+      createNotification,
+    );
   }
 
   return {

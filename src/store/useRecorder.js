@@ -11,7 +11,9 @@ import {useAdapters, useAppStore} from './AppContext';
  */
 export function useRecorder() {
   const {audioRecorder} = useAdapters();
-  const isDenied = useAppStore(state => state.microphonePermission === 'denied');
+  const isDenied = useAppStore(
+    state => state.microphonePermission === 'denied',
+  );
   const requestPermission = useAppStore(
     state => state.requestMicrophonePermission,
   );

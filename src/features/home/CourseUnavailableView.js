@@ -29,7 +29,9 @@ export default function CourseUnavailableView({header}) {
   return (
     <Screen
       header={header}
-      footer={errorCode && <Button label="Try again" onPress={refreshCourse} />}>
+      footer={
+        errorCode && <Button label="Try again" onPress={refreshCourse} />
+      }>
       <StateView {...(ERROR_STATES[errorCode] ?? LOADING_STATE)} />
     </Screen>
   );

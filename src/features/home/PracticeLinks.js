@@ -86,7 +86,10 @@ export default function PracticeLinks() {
 
 function LinkTile({icon, fill, title, caption, onPress}) {
   return (
-    <Card aria-label={`${title}, ${caption}`} onPress={onPress} style={styles.tile}>
+    <Card
+      aria-label={`${title}, ${caption}`}
+      onPress={onPress}
+      style={styles.tile}>
       <IconTile icon={icon} fill={fill} />
       <View style={styles.texts}>
         <AppText variant="bodyStrong">{title}</AppText>

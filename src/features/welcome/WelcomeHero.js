@@ -20,7 +20,10 @@ export default function WelcomeHero() {
       colors={[colors.skyTop, colors.skyBottom]}
       style={[
         styles.sky,
-        {paddingTop: insets.top, paddingBottom: height * (isShort ? 0.07 : 0.16)},
+        {
+          paddingTop: insets.top,
+          paddingBottom: height * (isShort ? 0.07 : 0.16),
+        },
       ]}>
       <Skyline style={styles.skyline} />
       {!isShort && (

@@ -1,7 +1,11 @@
 import {screen} from '@testing-library/react-native';
 
 import {createFakeTokenStore} from '../../../dev/fakes';
-import {pressControl, relaunchApp, renderApp} from '../../../dev/testing/renderApp';
+import {
+  pressControl,
+  relaunchApp,
+  renderApp,
+} from '../../../dev/testing/renderApp';
 
 const WELCOME_TITLE = 'Speak the Arabic that Egyptians speak';
 
