@@ -16,7 +16,6 @@ export default defineConfig({
     actionTimeout: 15_000,
     launchOptions: createLaunchOptions(),
     locale: 'en-US',
-    timezoneId: 'UTC',
     viewport: PHONE_VIEWPORT,
     screenshot: 'only-on-failure',
   },

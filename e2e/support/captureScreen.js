@@ -25,8 +25,6 @@ async function saveSettledScreenshot(page, filePath) {
 async function listViolations(page) {
   const {violations} = await new AxeBuilder({page})
     .withTags(WCAG_TAGS)
-    // Concerns the browser's Tab key; a phone's screen reader scrolls by itself.
-    .disableRules('scrollable-region-focusable')
     .analyze();
   return violations.flatMap(({id, nodes}) =>
     nodes.map(({html, failureSummary}) => ({id, html, failureSummary})),

@@ -5,7 +5,6 @@ import {createAppDriver} from './appDriver';
 import {startEditableBackend, startTestBackend} from './backend';
 import {captureScreen} from './captureScreen';
 
-export {DEFAULT_NOW} from './appDriver';
 export {expect};
 
 /** Returns a login that no other test on the shared backend uses. */
