@@ -1,1 +1,5 @@
-export const courseMapScreens = [];
+import CourseMapScreen from './CourseMapScreen';
+
+export const courseMapScreens = [
+  {name: 'CourseMap', component: CourseMapScreen},
+];
