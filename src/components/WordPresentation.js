@@ -14,6 +14,7 @@ import {formatPerson} from './formatText';
 import PlayButton from './PlayButton';
 import RomanizedText from './RomanizedText';
 import ScriptDetails from './ScriptDetails';
+import SoundsButton from './SoundsButton';
 import SpeedButton from './SpeedButton';
 
 /**
@@ -69,6 +70,7 @@ export default function WordPresentation({word, buttonSize = 'large'}) {
       <View style={styles.controls}>
         <SpeedButton onChange={() => playUtterance(utterance)} />
         <PlayButton utterance={utterance} size={buttonSize} />
+        <SoundsButton utterance={utterance} />
       </View>
       <FamilyVoiceCredit utterance={utterance} />
       {word.context && <Bubble style={styles.context}>{word.context}</Bubble>}

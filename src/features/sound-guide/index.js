@@ -1,1 +1,7 @@
-export const soundGuideScreens = [];
+import SoundGuideScreen from './SoundGuideScreen';
+
+export {default as SoundTip} from './SoundTip';
+
+export const soundGuideScreens = [
+  {name: 'SoundGuide', component: SoundGuideScreen},
+];
