@@ -4,7 +4,7 @@ import {fonts} from '../config/theme';
 import AppText from './AppText';
 
 /** The font's natural line height; a smaller one clips its marks. */
-const LINE_HEIGHT_RATIO = 1.71;
+export const LINE_HEIGHT_RATIO = 1.71;
 
 /**
  * Arabic script, centered by default. Other props go to AppText.

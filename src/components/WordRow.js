@@ -1,10 +1,9 @@
-import {StyleSheet, View} from 'react-native';
-
+import {Pressable, StyleSheet, View} from 'react-native';
 import {sizes, spacing} from '../config/theme';
 import {selectWordForm} from '../domain/wordForms';
 import {useAppStore} from '../store/AppContext';
-import AppPressable from './AppPressable';
 import AppText from './AppText';
+import {useIsLargeText} from './FontScaleContext';
 import PlayButton from './PlayButton';
 import StrengthBadge from './StrengthBadge';
 
@@ -13,6 +12,7 @@ import StrengthBadge from './StrengthBadge';
  * @param {object} props
  * @param {import('../domain/types').Word} props.word
  * @param {import('../domain/types').Strength} [props.strength]
+ * @param {boolean} [props.showsFormal] Adds the formal equivalent.
  * @param {() => void} [props.onPress]
  * @param {React.ReactNode} [props.accessory] A control at the end of the row.
  * @param {React.ReactNode} [props.children] Shown below the meaning.
@@ -20,24 +20,46 @@ import StrengthBadge from './StrengthBadge';
 export default function WordRow({
   word,
   strength,
+  showsFormal = false,
   onPress,
   accessory,
   children,
 }) {
   const speakerForm = useAppStore(state => state.record.settings.speakerForm);
+  const isLargeText = useIsLargeText();
   const {utterance} = selectWordForm(word, speakerForm);
-  const Content = onPress ? AppPressable : View;
+  const contentStyle = [styles.content, isLargeText && styles.stacked];
+  const content = (
+    <>
+      <View style={isLargeText ? styles.stackedTexts : styles.texts}>
+        <AppText variant="subheading" maxFontSizeMultiplier={1.6}>
+          {utterance.romanized}
+        </AppText>
+        <AppText variant="caption">{word.english}</AppText>
+        {showsFormal && (
+          <AppText variant="caption" color="link">
+            Formal Arabic: {word.formalEquivalent}
+          </AppText>
+        )}
+        {children}
+      </View>
+      {strength && <StrengthBadge strength={strength} />}
+    </>
+  );
   return (
     <View style={styles.row}>
       <PlayButton utterance={utterance} size="small" />
-      <Content style={styles.content} {...(onPress && {onPress})}>
-        <View style={styles.texts}>
-          <AppText variant="subheading">{utterance.romanized}</AppText>
-          <AppText variant="caption">{word.english}</AppText>
-          {children}
-        </View>
-        {strength && <StrengthBadge strength={strength} style={styles.badge} />}
-      </Content>
+      {onPress ? (
+        // AppPressable's animation would add to the mount time of every row.
+        <Pressable
+          role="button"
+          onPress={onPress}
+          style={({pressed}) => [contentStyle, pressed && styles.pressed]}>
+          {content}
+        </Pressable>
+      ) : (
+        <View style={contentStyle}>{content}</View>
+      )}
       {accessory}
     </View>
   );
@@ -53,6 +75,8 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingVertical: 11,
   },
+  stacked: {flexDirection: 'column', alignItems: 'flex-start'},
+  pressed: {opacity: 0.6},
   texts: {flex: 1},
-  badge: {alignSelf: 'center'},
+  stackedTexts: {alignSelf: 'stretch'},
 });

@@ -1,1 +1,5 @@
-export const wordDetailScreens = [];
+import WordDetailScreen from './WordDetailScreen';
+
+export const wordDetailScreens = [
+  {name: 'WordDetail', component: WordDetailScreen},
+];

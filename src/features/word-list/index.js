@@ -1,1 +1,3 @@
-export const wordListScreens = [];
+import WordListScreen from './WordListScreen';
+
+export const wordListScreens = [{name: 'WordList', component: WordListScreen}];

@@ -1,0 +1,61 @@
+import {getLessonWords, getUnitLessons} from './course';
+import {listDoneLessons} from './lessonStatus';
+import {getStrength, groupItemsByWordId} from './strength';
+
+/**
+ * @typedef {object} WordSection
+ * @property {string} title
+ * @property {import('./types').Word[]} words
+ */
+
+/** @returns {WordSection[]} One for each done lesson, the latest completion first. */
+export function listLearnedSections(course, lessonProgress) {
+  return listDoneLessons(course, lessonProgress).map(lesson => ({
+    title: `Lesson ${lesson.order} · ${lesson.title}`,
+    words: getLessonWords(course, lesson),
+  }));
+}
+
+/** @returns {WordSection[]} One for each lesson of `unit`, whatever its status. */
+export function listUnitSections(course, unit) {
+  return getUnitLessons(course, unit).map(lesson => ({
+    title: lesson.title,
+    words: getLessonWords(course, lesson),
+  }));
+}
+
+/** @returns {WordSection[]} One for each unit that has a starred word, in course order. */
+export function listStarredSections(course, starredWordIds) {
+  const sections = course.units.map(unit => ({
+    title: unit.title,
+    words: listSectionWords(listUnitSections(course, unit)),
+  }));
+  return filterSections(sections, word => starredWordIds.includes(word.id));
+}
+
+/**
+ * Keeps the words that satisfy `predicate`, and omits sections left empty.
+ *
+ * @param {WordSection[]} sections
+ * @returns {WordSection[]}
+ */
+export function filterSections(sections, predicate) {
+  return sections
+    .map(section => ({...section, words: section.words.filter(predicate)}))
+    .filter(section => section.words.length > 0);
+}
+
+/** @param {WordSection[]} sections */
+export function listSectionWords(sections) {
+  return sections.flatMap(section => section.words);
+}
+
+/** @returns {Map<string, import('./types').Strength>} By word id. */
+export function getWordStrengths(reviewItems) {
+  return new Map(
+    Array.from(groupItemsByWordId(reviewItems), ([wordId, items]) => [
+      wordId,
+      getStrength(items),
+    ]),
+  );
+}

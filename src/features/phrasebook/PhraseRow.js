@@ -1,0 +1,61 @@
+import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
+import {StyleSheet, View} from 'react-native';
+import AppText from '../../components/AppText';
+import IconButton from '../../components/IconButton';
+import StarButton from '../../components/StarButton';
+import useIsNarrowLayout from '../../components/useIsNarrowLayout';
+import WordRow from '../../components/WordRow';
+import {spacing} from '../../config/theme';
+import {selectWordForm} from '../../domain/wordForms';
+import {useAppStore} from '../../store/AppContext';
+
+/**
+ * A phrase with its set reply, its star and its "Show" button.
+ * @param {object} props
+ * @param {import('../../domain/types').Word} props.word
+ * @param {boolean} [props.showsFormal]
+ */
+function PhraseRow({word, showsFormal}) {
+  const {navigate} = useNavigation();
+  const isNarrow = useIsNarrowLayout();
+  return (
+    <WordRow
+      word={word}
+      showsFormal={showsFormal}
+      onPress={() => navigate('WordDetail', {wordId: word.id})}
+      accessory={
+        <View style={[styles.actions, !isNarrow && styles.inlineActions]}>
+          <StarButton word={word} />
+          <IconButton
+            icon="arrow-expand"
+            label={`Show ${word.english}`}
+            color="link"
+            onPress={() => navigate('PhraseDisplay', {wordId: word.id})}
+          />
+        </View>
+      }>
+      {word.replyWordId && <ReplyLine replyWordId={word.replyWordId} />}
+    </WordRow>
+  );
+}
+
+function ReplyLine({replyWordId}) {
+  const reply = useAppStore(state => state.course.wordsById.get(replyWordId));
+  const speakerForm = useAppStore(state => state.record.settings.speakerForm);
+  return (
+    reply && (
+      <AppText variant="captionStrong" color="link" style={styles.reply}>
+        Reply: {selectWordForm(reply, speakerForm).utterance.romanized}
+      </AppText>
+    )
+  );
+}
+
+export default memo(PhraseRow);
+
+const styles = StyleSheet.create({
+  actions: {gap: 6, paddingVertical: spacing.sm},
+  inlineActions: {flexDirection: 'row'},
+  reply: {marginTop: 2},
+});

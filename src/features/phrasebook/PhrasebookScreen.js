@@ -1,0 +1,55 @@
+import Button from '../../components/Button';
+import Screen from '../../components/Screen';
+import ScreenHeader from '../../components/ScreenHeader';
+import SearchField from '../../components/SearchField';
+import StateView from '../../components/StateView';
+import useWordSearch from '../../components/useWordSearch';
+import WordSectionList from '../../components/WordSectionList';
+import {isFormalMatch} from '../../domain/formalMatch';
+import {useAppStore} from '../../store/AppContext';
+import PhraseRow from './PhraseRow';
+import SituationMenu from './SituationMenu';
+
+/** Route params: an optional `{query}` to start with. */
+export default function PhrasebookScreen({navigation, route}) {
+  const words = useAppStore(state => state.course.words);
+  const {query, resultSections, fieldProps} = useWordSearch(
+    words,
+    route.params?.query,
+  );
+
+  return (
+    <Screen
+      body="list"
+      header={
+        <>
+          <ScreenHeader title="Phrasebook" onBack={navigation.goBack} />
+          <SearchField placeholder="Search every phrase" {...fieldProps} />
+        </>
+      }>
+      {resultSections === null ? (
+        <SituationMenu />
+      ) : (
+        <WordSectionList
+          sections={resultSections}
+          scrollResetKey={query}
+          renderWord={word => (
+            <PhraseRow word={word} showsFormal={isFormalMatch(word, query)} />
+          )}
+          ListEmptyComponent={
+            <StateView
+              icon="magnify"
+              title="No phrase found"
+              text="Try one word: in English, in Arabic script, or spelled the way it sounds.">
+              <Button
+                compact
+                label="Browse by situation"
+                onPress={() => fieldProps.onChangeText('')}
+              />
+            </StateView>
+          }
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,29 @@
+import {useNavigation} from '@react-navigation/native';
+import {StyleSheet} from 'react-native';
+import Card from '../../components/Card';
+import Icon from '../../components/Icon';
+import SectionLabel from '../../components/SectionLabel';
+import WordRow from '../../components/WordRow';
+import {spacing} from '../../config/theme';
+
+/**
+ * The set reply to a phrase.
+ * @param {{reply: import('../../domain/types').Word}} props
+ */
+export default function ReplyCard({reply}) {
+  const {push} = useNavigation();
+  return (
+    <Card style={styles.card}>
+      <SectionLabel>The reply</SectionLabel>
+      <WordRow
+        word={reply}
+        onPress={() => push('WordDetail', {wordId: reply.id})}
+        accessory={<Icon name="chevron-right" size={20} color="textMuted" />}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {paddingBottom: spacing.xs},
+});

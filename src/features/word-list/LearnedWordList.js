@@ -1,0 +1,96 @@
+import {useNavigation} from '@react-navigation/native';
+import {memo, useMemo, useState} from 'react';
+import AppText from '../../components/AppText';
+import {formatCount} from '../../components/formatText';
+import Screen from '../../components/Screen';
+import ScreenHeader from '../../components/ScreenHeader';
+import SearchField from '../../components/SearchField';
+import useWordSearch from '../../components/useWordSearch';
+import WordRow from '../../components/WordRow';
+import WordSectionList from '../../components/WordSectionList';
+import {isFormalMatch} from '../../domain/formalMatch';
+import {
+  filterSections,
+  getWordStrengths,
+  listSectionWords,
+} from '../../domain/wordSections';
+import {useAppStore} from '../../store/AppContext';
+import NoMatchView from './NoMatchView';
+import StrengthFilter from './StrengthFilter';
+
+const LearnedWordRow = memo(function LearnedWordRow(rowProps) {
+  const {navigate} = useNavigation();
+  return (
+    <WordRow
+      {...rowProps}
+      onPress={() => navigate('WordDetail', {wordId: rowProps.word.id})}
+    />
+  );
+});
+
+/**
+ * The learner's words, with search and the strength filter.
+ * @param {{sections: import('../../domain/wordSections').WordSection[]}} props
+ */
+export default function LearnedWordList({sections}) {
+  const {goBack} = useNavigation();
+  const reviewItems = useAppStore(state => state.record.reviewItems);
+  const [strength, setStrength] = useState(null);
+  const strengths = useMemo(() => getWordStrengths(reviewItems), [reviewItems]);
+  const filteredSections = useMemo(
+    () =>
+      strength === null
+        ? sections
+        : filterSections(sections, word => strengths.get(word.id) === strength),
+    [sections, strength, strengths],
+  );
+  const words = useMemo(
+    () => listSectionWords(filteredSections),
+    [filteredSections],
+  );
+  const {query, resultSections, fieldProps} = useWordSearch(words);
+
+  return (
+    <Screen
+      body="list"
+      header={
+        <>
+          <ScreenHeader
+            title="Word list"
+            onBack={goBack}
+            trailing={
+              <AppText variant="caption" maxFontSizeMultiplier={1.3}>
+                {formatCount(words.length, 'word')}
+              </AppText>
+            }
+          />
+          <SearchField
+            placeholder="Search Egyptian or English"
+            {...fieldProps}
+          />
+        </>
+      }>
+      <WordSectionList
+        sections={resultSections ?? filteredSections}
+        scrollResetKey={query}
+        renderWord={word => (
+          <LearnedWordRow
+            word={word}
+            strength={strengths.get(word.id)}
+            showsFormal={isFormalMatch(word, query)}
+          />
+        )}
+        ListHeaderComponent={
+          <StrengthFilter value={strength} onChange={setStrength} />
+        }
+        ListEmptyComponent={
+          <NoMatchView
+            query={query}
+            strength={strength}
+            onClearFilter={() => setStrength(null)}
+          />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,37 @@
+import {memo} from 'react';
+import {StyleSheet} from 'react-native';
+import ChipGroup from '../../components/ChipGroup';
+import useIsNarrowLayout from '../../components/useIsNarrowLayout';
+import {spacing} from '../../config/theme';
+
+const OPTIONS = [
+  {value: null, label: 'All'},
+  {value: 'new', label: 'New'},
+  {value: 'learning', label: 'Learning'},
+  {value: 'known', label: 'Known'},
+];
+
+/**
+ * @param {object} props
+ * @param {import('../../domain/types').Strength | null} props.value Null for all.
+ * @param {(value: import('../../domain/types').Strength | null) => void} props.onChange
+ */
+function StrengthFilter({value, onChange}) {
+  const isNarrow = useIsNarrowLayout();
+  return (
+    <ChipGroup
+      label="Strength"
+      compact={isNarrow}
+      options={OPTIONS}
+      value={value}
+      onChange={onChange}
+      style={styles.filter}
+    />
+  );
+}
+
+export default memo(StrengthFilter);
+
+const styles = StyleSheet.create({
+  filter: {paddingTop: 2, paddingBottom: spacing.md},
+});

@@ -1,0 +1,19 @@
+import {useMemo} from 'react';
+import {listLearnedSections} from '../../domain/wordSections';
+import {useAppStore} from '../../store/AppContext';
+import EmptyWordList from './EmptyWordList';
+import LearnedWordList from './LearnedWordList';
+
+export default function WordListScreen() {
+  const course = useAppStore(state => state.course);
+  const lessonProgress = useAppStore(state => state.record.lessonProgress);
+  const sections = useMemo(
+    () => listLearnedSections(course, lessonProgress),
+    [course, lessonProgress],
+  );
+  return sections.length === 0 ? (
+    <EmptyWordList />
+  ) : (
+    <LearnedWordList sections={sections} />
+  );
+}
