@@ -3,19 +3,18 @@ import {StyleSheet, View} from 'react-native';
 
 import {spacing} from '../config/theme';
 import {selectReferenceClip} from '../domain/audioClip';
-import {listWordForms, selectWordForm} from '../domain/wordForms';
+import {selectWordForm} from '../domain/wordForms';
 import {useAppStore} from '../store/AppContext';
 import {useAudioPlayback} from '../store/useAudioPlayback';
 import AppText from './AppText';
 import Bubble from './Bubble';
-import ChipGroup from './ChipGroup';
 import FamilyVoiceCredit from './FamilyVoiceCredit';
-import {formatPerson} from './formatText';
 import PlayButton from './PlayButton';
 import RomanizedText from './RomanizedText';
 import ScriptDetails from './ScriptDetails';
 import SoundsButton from './SoundsButton';
 import SpeedButton from './SpeedButton';
+import WordFormChips from './WordFormChips';
 
 /**
  * A word with its meaning, forms, audio controls and context line. It belongs
@@ -28,7 +27,6 @@ export default function WordPresentation({word, buttonSize = 'large'}) {
   const speakerForm = useAppStore(state => state.record.settings.speakerForm);
   const recordings = useAppStore(state => state.recordings);
   const {playClips} = useAudioPlayback();
-  const forms = listWordForms(word);
   const [form, setForm] = useState(selectWordForm(word, speakerForm));
   const {utterance} = form;
 
@@ -36,8 +34,7 @@ export default function WordPresentation({word, buttonSize = 'large'}) {
     playClips([selectReferenceClip(recordings, selectedUtterance)]);
   }
 
-  function selectPerson(person) {
-    const selectedForm = forms.find(candidate => candidate.person === person);
+  function selectForm(selectedForm) {
     setForm(selectedForm);
     playUtterance(selectedForm.utterance);
   }
@@ -54,19 +51,7 @@ export default function WordPresentation({word, buttonSize = 'large'}) {
           {word.english}
         </AppText>
       </View>
-      {forms.length > 1 && (
-        <ChipGroup
-          centered
-          compact={forms.length > 2}
-          label="Form"
-          options={forms.map(option => ({
-            value: option.person,
-            label: formatPerson(option),
-          }))}
-          value={form.person}
-          onChange={selectPerson}
-        />
-      )}
+      <WordFormChips word={word} form={form} onChange={selectForm} />
       <View style={styles.controls}>
         <SpeedButton onChange={() => playUtterance(utterance)} />
         <PlayButton utterance={utterance} size={buttonSize} />
