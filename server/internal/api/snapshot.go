@@ -134,7 +134,11 @@ func (r snapshotReader) readIsLessonDone() (bool, error) {
 	}
 	isDone := false
 	err := r.readObject("lesson", func(name string) error {
-		if name != "status" || r.PeekKind() != '"' {
+		if name != "status" {
+			return r.skipValue()
+		}
+		if r.PeekKind() != '"' {
+			isDone = false
 			return r.skipValue()
 		}
 		status, err := r.ReadToken()
