@@ -6,12 +6,10 @@
 import {mkdir, mkdtemp, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
-import {fileURLToPath} from 'node:url';
 import {parseArgs} from 'node:util';
-
 import {execa} from 'execa';
+import {resolveRepositoryPath} from './paths.js';
 
-const REPOSITORY_DIRECTORY = fileURLToPath(new URL('..', import.meta.url));
 const SPEAKER = 'Placeholder voice';
 const LICENSE = 'Synthesized with eSpeak NG';
 const WORDS_PER_MINUTE = '140';
@@ -76,7 +74,7 @@ async function generatePlaceholderAudio(courseDirectory, audioDirectory) {
         ...['--audio-directory', audioDirectory],
       ],
       {
-        cwd: path.join(REPOSITORY_DIRECTORY, 'server'),
+        cwd: resolveRepositoryPath('server'),
         stdout,
         stderr: 'inherit',
       },
@@ -110,11 +108,11 @@ const {values: options} = parseArgs({
   options: {
     'course-directory': {
       type: 'string',
-      default: path.join(REPOSITORY_DIRECTORY, 'content'),
+      default: resolveRepositoryPath('content'),
     },
     'audio-directory': {
       type: 'string',
-      default: path.join(REPOSITORY_DIRECTORY, 'dev', 'audio'),
+      default: resolveRepositoryPath('dev', 'audio'),
     },
   },
 });

@@ -26,7 +26,7 @@ const (
 	// maxEdgeGap bridges the closure of a stop consonant.
 	maxEdgeGap = 60 * time.Millisecond
 
-	leadingPadding  = 30 * time.Millisecond
+	leadingPadding  = 20 * time.Millisecond
 	trailingPadding = 80 * time.Millisecond
 )
 

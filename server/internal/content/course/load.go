@@ -24,7 +24,7 @@ var (
 	// leadingApostrophePattern matches a glottal stop typed as ' at the start
 	// of a romanized value, where YAML would read an opening quote.
 	leadingApostrophePattern = regexp.MustCompile(`(?m)^([ -]*(?:syllables|formal): +)'`)
-	lineEndingReplacer       = strings.NewReplacer("\r\n", "\n", "\r", "\n")
+	whiteSpaceReplacer       = strings.NewReplacer("\r\n", "\n", "\r", "\n", "\u00a0", " ")
 )
 
 // Load reads and validates courseDirectory/units/*.yaml. Mistakes in the source
@@ -68,7 +68,7 @@ func listUnitFiles(unitDirectory string) ([]string, error) {
 	return paths, nil
 }
 
-// readText returns the file as NFC text with LF line endings and no byte order mark.
+// readText returns the file as NFC text with LF line endings, plain spaces and no byte order mark.
 func readText(path string) (string, error) {
 	data, err := os.ReadFile(path)
 	if err != nil {
@@ -78,7 +78,7 @@ func readText(path string) (string, error) {
 	if err != nil {
 		return "", fmt.Errorf("decode %s: %w", path, err)
 	}
-	return lineEndingReplacer.Replace(norm.NFC.String(string(decoded))), nil
+	return whiteSpaceReplacer.Replace(norm.NFC.String(string(decoded))), nil
 }
 
 // parseYAML returns the root node of the file, or nil after adding a problem.

@@ -11,6 +11,8 @@ import (
 	"bolbol/server/internal/content/romanization"
 )
 
+const zeroWidthSpace = '\u200b'
+
 var apostropheReplacer = strings.NewReplacer(
 	"'", romanization.GlottalStop, "ʾ", romanization.GlottalStop, "ʼ", romanization.GlottalStop)
 
@@ -140,7 +142,7 @@ func (fields *mapping) rejectUnknownFields() {
 // direction marks that editors insert around Arabic script.
 func normalizeText(text string) string {
 	visibleText := strings.Map(func(character rune) rune {
-		if unicode.Is(unicode.Cf, character) {
+		if unicode.Is(unicode.Bidi_Control, character) || character == zeroWidthSpace {
 			return -1
 		}
 		return character

@@ -130,24 +130,29 @@ func (checks validator) checkDialogue(dialogue Dialogue) {
 
 func (checks validator) checkUtterance(utterance Utterance) {
 	position := utterance.LocateField("syllables")
+	if isSingleQuoted(utterance) {
+		checks.addProblem(position, "syllables: do not put this value in single quotes; ’ starts a word only for ق")
+		return
+	}
 	if err := utterance.Phrase.CheckStress(); err != nil && utterance.StressException == "" {
 		checks.addProblem(position, "syllables: %v; correct it, or give the reason in stressException", err)
 	}
 	if err := utterance.Phrase.CheckArticles(); err != nil {
 		checks.addProblem(position, "syllables: %v", err)
 	}
-	if utterance.Arabic == "" {
-		return
-	}
-	if !containsScript(utterance.Arabic, unicode.Arabic) || containsScript(utterance.Arabic, unicode.Latin) {
+	isArabicScript := containsScript(utterance.Arabic, unicode.Arabic) && !containsScript(utterance.Arabic, unicode.Latin)
+	if utterance.Arabic != "" && !isArabicScript {
 		checks.addProblem(utterance.LocateField("arabic"), "arabic: %q is not in Arabic script", utterance.Arabic)
 	}
-	// Single quotes around the value are read as two glottal stops.
+}
+
+// isSingleQuoted recognizes a value in YAML's single quotes, which Load reads as
+// two glottal stops. A real initial glottal stop stands for qaf.
+func isSingleQuoted(utterance Utterance) bool {
 	text := utterance.Phrase.String()
-	isQuoted := strings.HasPrefix(text, romanization.GlottalStop) && strings.HasSuffix(text, romanization.GlottalStop)
-	if isQuoted && !strings.Contains(utterance.Arabic, "ق") {
-		checks.addProblem(position, "syllables: a word starts with ’ only for ق; do not put this value in single quotes")
-	}
+	return strings.HasPrefix(text, romanization.GlottalStop) &&
+		strings.HasSuffix(text, romanization.GlottalStop) &&
+		!strings.HasPrefix(utterance.Arabic, "ق")
 }
 
 func (checks validator) checkReplies(words []Word) {
