@@ -76,6 +76,7 @@ module.exports = defineConfig([
   reactNativeConfig,
   {
     plugins: {import: importPlugin},
+    languageOptions: {globals: {performance: 'readonly'}},
     settings: {'import/ignore': ['node_modules']},
     rules: {
       // The project has no Flow types, and these two rules crash ESLint 9.
