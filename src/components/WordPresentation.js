@@ -22,8 +22,13 @@ import WordFormChips from './WordFormChips';
  * @param {object} props
  * @param {import('../domain/types').Word} props.word
  * @param {'large' | 'medium'} [props.buttonSize]
+ * @param {(form: import('../domain/wordForms').WordForm) => void} [props.onFormChange]
  */
-export default function WordPresentation({word, buttonSize = 'large'}) {
+export default function WordPresentation({
+  word,
+  buttonSize = 'large',
+  onFormChange,
+}) {
   const speakerForm = useAppStore(state => state.record.settings.speakerForm);
   const recordings = useAppStore(state => state.recordings);
   const {playClips} = useAudioPlayback();
@@ -36,6 +41,7 @@ export default function WordPresentation({word, buttonSize = 'large'}) {
 
   function selectForm(selectedForm) {
     setForm(selectedForm);
+    onFormChange?.(selectedForm);
     playUtterance(selectedForm.utterance);
   }
 
