@@ -1,1 +1,3 @@
-export const reviewScreens = [];
+import ReviewScreen from './ReviewScreen';
+
+export const reviewScreens = [{name: 'Review', component: ReviewScreen}];

@@ -1,0 +1,107 @@
+import {useEffect, useEffectEvent, useState} from 'react';
+
+import Button from '../../components/Button';
+import Notice from '../../components/Notice';
+import RecordControl from '../../components/RecordControl';
+import RecordingComparison from '../../components/RecordingComparison';
+import StepLayout from '../../components/StepLayout';
+import {useRecorder} from '../../store/useRecorder';
+import ImitationPanel from './ImitationPanel';
+import ImitationVerdict from './ImitationVerdict';
+import UnrecordedImitation from './UnrecordedImitation';
+
+/**
+ * The "Say it" step. It starts recording on mount, then plays the recording and
+ * the reference clip.
+ * @param {object} props
+ * @param {import('../../domain/types').Word} props.word
+ * @param {import('../../domain/wordForms').WordForm} props.form
+ * @param {() => void} props.onDone
+ * @param {() => void} props.onSkip The learner cannot speak aloud now.
+ */
+export default function ImitationStep({word, form, onDone, onSkip}) {
+  const recorder = useRecorder();
+  const [recording, setRecording] = useState(null);
+  const isRecording = recorder.status === 'recording';
+  const hasFailed = recorder.status === 'failed';
+
+  /** A failed or interrupted attempt leaves the earlier recording on display. */
+  async function captureRecording() {
+    const newRecording = await recorder.startRecording({
+      wordId: word.id,
+      romanized: form.utterance.romanized,
+      voiceName: null,
+    });
+    if (newRecording) {
+      setRecording(newRecording);
+    }
+  }
+
+  const handleMount = useEffectEvent(captureRecording);
+  useEffect(() => {
+    handleMount();
+  }, []);
+
+  const skipButton = (
+    <Button compact kind="text" label="Can’t speak now" onPress={onSkip} />
+  );
+
+  if (recorder.isDenied) {
+    return (
+      <UnrecordedImitation
+        word={word}
+        form={form}
+        skipButton={skipButton}
+        onDone={onDone}
+      />
+    );
+  }
+
+  if (recording && !isRecording) {
+    return (
+      <StepLayout
+        phase="comparison"
+        footer={
+          <ImitationVerdict onRetry={captureRecording} onAccept={onDone} />
+        }>
+        {hasFailed && (
+          <Notice
+            tone="error"
+            title="That didn’t record. Try again."
+            text="Your earlier take is still here."
+          />
+        )}
+        <ImitationPanel word={word} form={form}>
+          <RecordingComparison
+            utterance={form.utterance}
+            recording={recording}
+          />
+        </ImitationPanel>
+      </StepLayout>
+    );
+  }
+
+  const mainButton = isRecording ? (
+    <Button icon="stop" label="I’ve said it" onPress={recorder.stopRecording} />
+  ) : (
+    <Button
+      icon="microphone"
+      label={hasFailed ? 'Try again' : 'Say it'}
+      onPress={captureRecording}
+    />
+  );
+  return (
+    <StepLayout
+      phase={recorder.status}
+      footer={
+        <>
+          {skipButton}
+          {mainButton}
+        </>
+      }>
+      <ImitationPanel word={word} form={form}>
+        <RecordControl recorder={recorder} onRecord={captureRecording} />
+      </ImitationPanel>
+    </StepLayout>
+  );
+}
