@@ -61,15 +61,26 @@ export function createRecordRepository({storage, fileSystem}) {
     return {name, logCount: reviewLogs.length};
   }
 
+  async function readSegment(name) {
+    const text = await fileSystem.readText(getSegmentPath(name));
+    return parseStoredValue(LOG_SEGMENT_FORMAT, JSON.parse(text)).reviewLogs;
+  }
+
   /** Returns every log, oldest first. It rejects when a segment is unreadable. */
   async function readAllLogs(record) {
     const archivedLogs = [];
     for (const {name} of record.logSegments) {
-      const text = await fileSystem.readText(getSegmentPath(name));
-      const segment = parseStoredValue(LOG_SEGMENT_FORMAT, JSON.parse(text));
-      archivedLogs.push(...segment.reviewLogs);
+      archivedLogs.push(...(await readSegment(name)));
     }
     return [...archivedLogs, ...record.recentLogs];
+  }
+
+  async function listUnreadableSegmentNames(record) {
+    const unreadableNames = [];
+    for (const {name} of record.logSegments) {
+      await readSegment(name).catch(() => unreadableNames.push(name));
+    }
+    return unreadableNames;
   }
 
   /** Removes the segment files that are not in `logSegments`. */
@@ -86,6 +97,7 @@ export function createRecordRepository({storage, fileSystem}) {
     loadRecord,
     saveRecord,
     readAllLogs,
+    listUnreadableSegmentNames,
     removeOtherSegments,
     removeRecord: () => storage.removeItem(RECORD_KEY),
   };

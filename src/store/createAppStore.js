@@ -1,5 +1,8 @@
 import {createStore} from 'zustand/vanilla';
 import {createServices} from '../services/createServices';
+import {createAccountSlice} from './accountSlice';
+import {createBackgroundBackupSlice} from './backgroundBackupSlice';
+import {createBackupSlice} from './backupSlice';
 import {createCourseSlice} from './courseSlice';
 import {createDownloadSlice} from './downloadSlice';
 import {createLearningSlice} from './learningSlice';
@@ -30,6 +33,9 @@ export function createAppStore(adapters) {
       ...createSettingsSlice(context),
       ...createPlaybackSlice(context),
       ...createRecordingSlice(context),
+      ...createAccountSlice(context),
+      ...createBackupSlice(context),
+      ...createBackgroundBackupSlice(context),
     };
   });
 }

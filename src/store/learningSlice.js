@@ -22,6 +22,7 @@ export function createLearningSlice({get}) {
   function startSessionFollowUps() {
     get().rescheduleReminders();
     get().prefetchAudio();
+    get().backUpAutomatically();
   }
 
   return {

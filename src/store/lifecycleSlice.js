@@ -1,3 +1,5 @@
+import {logBackgroundError} from './logBackgroundError';
+
 /**
  * Launches the app and follows the connection and the foreground state.
  *
@@ -62,6 +64,7 @@ export function createLifecycleSlice({set, get, adapters, services}) {
       await get().loadRecordings();
       set({launchStatus: 'ready'});
       get().applyCourseToRecord();
+      get().resumeSession().catch(logBackgroundError);
       refreshOnOpen();
     },
 

@@ -76,8 +76,16 @@ export function createRecordSlice({set, get, adapters, services}) {
       });
     },
 
+    /** Waits for pending writes, whose new segments the record does not name yet. */
+    removeUnusedSegments() {
+      return serialize(() =>
+        recordRepository.removeOtherSegments(get().record.logSegments),
+      ).catch(logBackgroundError);
+    },
+
     /** Returns the app to the fresh-install state. The server's backup stays. */
     async resetAllProgress() {
+      await get().endSession();
       await serialize(async () => {
         await retryWrite(recordRepository.removeRecord);
         await removeProfileData().catch(logBackgroundError);

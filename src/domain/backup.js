@@ -1,0 +1,109 @@
+import {countReviewLogs, hasProgress} from './learnerRecord';
+import {getLocalDate} from './time';
+
+/** @typedef {import('./types').LearnerRecord} LearnerRecord */
+
+/**
+ * What the learner compares before the phone's or the server's data is replaced.
+ *
+ * @typedef {object} ProgressSummary
+ * @property {number} lessonCount
+ * @property {number} reviewCount
+ * @property {string | null} lastBackupAt Null for a phone without a backup link.
+ */
+
+/** @typedef {ProgressSummary & {revision: string}} BackupSummary */
+
+/** @typedef {'phone' | 'backup'} ProgressSource */
+
+/** Keeps the backup link only when it belongs to `account`. */
+export function setAccount(record, {uid, email}) {
+  const backupLink = record.backupLink?.uid === uid ? record.backupLink : null;
+  return {...record, account: {uid, email}, backupLink};
+}
+
+export function removeAccount(record) {
+  return {...record, account: null, backupLink: null};
+}
+
+/**
+ * @param {LearnerRecord} record
+ * @param {{revision: string, lastBackupAt: string}} receipt
+ * @param {number} changeCount The `changeCount` that the backup contains.
+ */
+export function linkBackup(record, {revision, lastBackupAt}, changeCount) {
+  const {uid} = record.account;
+  return {...record, backupLink: {uid, revision, lastBackupAt, changeCount}};
+}
+
+export function hasChangesSinceBackup(record) {
+  return (
+    hasProgress(record) && record.changeCount !== record.backupLink?.changeCount
+  );
+}
+
+/** Allows one backup a local calendar day; a manual backup counts as that one. */
+export function isAutomaticBackupDue(record, nowMs) {
+  const {account, backupLink, settings} = record;
+  const hasBackupToday =
+    backupLink !== null &&
+    getLocalDate(Date.parse(backupLink.lastBackupAt)) === getLocalDate(nowMs);
+  return (
+    account !== null &&
+    settings.autoBackup &&
+    hasChangesSinceBackup(record) &&
+    !hasBackupToday
+  );
+}
+
+/** @returns {ProgressSummary} */
+export function summarizeRecord(record) {
+  return {
+    lessonCount: record.lessonProgress.length,
+    reviewCount: countReviewLogs(record),
+    lastBackupAt: record.backupLink?.lastBackupAt ?? null,
+  };
+}
+
+/** @returns {BackupSummary} */
+export function summarizeBackup({snapshot, revision, lastBackupAt}) {
+  return {
+    lessonCount: snapshot.lessonProgress.length,
+    reviewCount: snapshot.reviewLogs.length,
+    lastBackupAt,
+    revision,
+  };
+}
+
+/** @returns {ProgressSource} The source with the newer `lastBackupAt`; the backup on a tie. */
+export function selectNewerSource({backupLink}, backupSummary) {
+  const isPhoneNewer =
+    backupLink !== null &&
+    Date.parse(backupLink.lastBackupAt) >
+      Date.parse(backupSummary.lastBackupAt);
+  return isPhoneNewer ? 'phone' : 'backup';
+}
+
+/**
+ * Returns whether keeping `keptSource` may discard progress that has no other copy.
+ *
+ * @param {LearnerRecord} record
+ * @param {BackupSummary} backupSummary
+ * @param {ProgressSource} keptSource
+ */
+export function needsSecondConfirmation(record, backupSummary, keptSource) {
+  const phoneSummary = summarizeRecord(record);
+  if (keptSource === 'phone') {
+    return hasHigherCount(backupSummary, phoneSummary);
+  }
+  return (
+    hasChangesSinceBackup(record) || hasHigherCount(phoneSummary, backupSummary)
+  );
+}
+
+function hasHigherCount(summary, otherSummary) {
+  return (
+    summary.lessonCount > otherSummary.lessonCount ||
+    summary.reviewCount > otherSummary.reviewCount
+  );
+}
