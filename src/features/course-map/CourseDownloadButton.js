@@ -3,6 +3,7 @@ import {useState} from 'react';
 import Badge from '../../components/Badge';
 import Button from '../../components/Button';
 import Dialog from '../../components/Dialog';
+import IconButton from '../../components/IconButton';
 import {useAppStore} from '../../store/AppContext';
 import useMissingAudioBytes from './useMissingAudioBytes';
 
@@ -28,13 +29,9 @@ export default function CourseDownloadButton() {
   return (
     <>
       {status === 'idle' && (
-        <Button
-          compact
-          pill
-          kind="secondary"
+        <IconButton
           icon="download"
-          label="Download"
-          aria-label="Download the whole course"
+          label="Download the whole course"
           onPress={() => setIsConfirming(true)}
         />
       )}

@@ -8,8 +8,8 @@ import CourseDownloadButton from './CourseDownloadButton';
 import CourseDownloadFooter from './CourseDownloadFooter';
 import UnitCard from './UnitCard';
 
-// Leaves the end of the previous unit visible, as a hint that the list scrolls.
-const SCROLL_MARGIN = 60;
+// Leaves the previous unit's collapsed card visible.
+const SCROLL_MARGIN = 96;
 
 export default function CourseMapScreen({navigation}) {
   const course = useAppStore(state => state.course);

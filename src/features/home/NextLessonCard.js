@@ -37,7 +37,7 @@ export default function NextLessonCard() {
     <HeroCard
       overline={`Unit ${unit.order} · ${unit.title}`}
       title={lesson.title}
-      detail={`Lesson ${lesson.order} · ${wordCountText} · ${isInterrupted ? 'in progress' : 'about 5 min'}`}
+      detail={`Lesson ${lesson.order} · ${wordCountText} · ${isInterrupted ? 'in progress' : '5 min'}`}
       actionLabel="Continue lesson"
       onPress={() => navigation.navigate('Lesson', {lessonId: lesson.id})}
     />

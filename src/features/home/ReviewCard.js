@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
+import {useFontScale} from '../../components/FontScaleContext';
 import {formatDueTime} from '../../components/formatText';
 import IconTile from '../../components/IconTile';
 import {spacing} from '../../config/theme';
@@ -24,10 +25,11 @@ function describeReviews({dueItems, nextDueMs, nowMs}) {
 /** Takes the result of `useDueItems`. */
 export default function ReviewCard({dueItems, nextDueMs, nowMs}) {
   const navigation = useNavigation();
+  const fontScale = useFontScale();
   return (
     <Card style={styles.card}>
       <IconTile icon="refresh" fill="coral" />
-      <View style={styles.texts}>
+      <View style={[styles.texts, {flexBasis: 120 * fontScale}]}>
         <AppText variant="heading">{dueItems.length} due</AppText>
         <AppText variant="caption">
           {describeReviews({dueItems, nextDueMs, nowMs})}
@@ -52,6 +54,6 @@ const styles = StyleSheet.create({
     gap: spacing.md,
   },
   // The large grow factor leaves the button its own width unless it wraps.
-  texts: {flexGrow: 100, flexBasis: 120},
+  texts: {flexGrow: 100, flexShrink: 1},
   button: {flexGrow: 1},
 });

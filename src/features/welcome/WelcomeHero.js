@@ -4,6 +4,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import AppText from '../../components/AppText';
 import Bubble from '../../components/Bubble';
+import {useIsLargeText} from '../../components/FontScaleContext';
 import Mascot from '../../components/Mascot';
 import Skyline from '../../components/Skyline';
 import {radii, spacing, useTheme} from '../../config/theme';
@@ -13,7 +14,7 @@ export default function WelcomeHero() {
   const {colors} = useTheme();
   const insets = useSafeAreaInsets();
   const {height} = useWindowDimensions();
-  const isShort = height < 700;
+  const isShort = useIsLargeText() || height < 700;
 
   return (
     <LinearGradient
