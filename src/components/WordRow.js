@@ -4,6 +4,7 @@ import {selectWordForm} from '../domain/wordForms';
 import {useAppStore} from '../store/AppContext';
 import AppText from './AppText';
 import {useIsLargeText} from './FontScaleContext';
+import Icon from './Icon';
 import PlayButton from './PlayButton';
 import StrengthBadge from './StrengthBadge';
 
@@ -13,6 +14,7 @@ import StrengthBadge from './StrengthBadge';
  * @param {import('../domain/types').Word} props.word
  * @param {import('../domain/types').Strength} [props.strength]
  * @param {boolean} [props.showsFormal] Adds the formal equivalent.
+ * @param {boolean} [props.chevron]
  * @param {() => void} [props.onPress]
  * @param {React.ReactNode} [props.accessory] A control at the end of the row.
  * @param {React.ReactNode} [props.children] Shown below the meaning.
@@ -21,6 +23,7 @@ export default function WordRow({
   word,
   strength,
   showsFormal = false,
+  chevron = false,
   onPress,
   accessory,
   children,
@@ -38,12 +41,15 @@ export default function WordRow({
         <AppText variant="caption">{word.english}</AppText>
         {showsFormal && (
           <AppText variant="caption" color="link">
-            Formal Arabic: {word.formalEquivalent}
+            Formal: {word.formalEquivalent}
           </AppText>
         )}
         {children}
       </View>
       {strength && <StrengthBadge strength={strength} />}
+      {chevron && !isLargeText && (
+        <Icon name="chevron-right" size={20} color="textMuted" />
+      )}
     </>
   );
   return (

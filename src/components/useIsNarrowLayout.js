@@ -1,9 +1,10 @@
 import {useWindowDimensions} from 'react-native';
 import {useFontScale} from './FontScaleContext';
 
-const MINIMUM_REGULAR_WIDTH = 370;
-
-/** Returns true when a line holds little text: on a small phone, or with large text. */
-export default function useIsNarrowLayout() {
-  return useWindowDimensions().width / useFontScale() < MINIMUM_REGULAR_WIDTH;
+/**
+ * Returns true when the window is narrower than `minimumWidth`.
+ * @param {number} minimumWidth At a font scale of 1; it grows with the text.
+ */
+export default function useIsNarrowLayout(minimumWidth) {
+  return useWindowDimensions().width < minimumWidth * useFontScale();
 }

@@ -10,6 +10,9 @@ import {spacing} from '../../config/theme';
 import {selectWordForm} from '../../domain/wordForms';
 import {useAppStore} from '../../store/AppContext';
 
+/** In a narrower window, the two buttons stack to leave room for the text. */
+const MINIMUM_INLINE_WIDTH = 340;
+
 /**
  * A phrase with its set reply, its star and its "Show" button.
  * @param {object} props
@@ -18,7 +21,7 @@ import {useAppStore} from '../../store/AppContext';
  */
 function PhraseRow({word, showsFormal}) {
   const {navigate} = useNavigation();
-  const isNarrow = useIsNarrowLayout();
+  const isNarrow = useIsNarrowLayout(MINIMUM_INLINE_WIDTH);
   return (
     <WordRow
       word={word}
@@ -28,7 +31,7 @@ function PhraseRow({word, showsFormal}) {
         <View style={[styles.actions, !isNarrow && styles.inlineActions]}>
           <StarButton word={word} />
           <IconButton
-            icon="arrow-expand"
+            text="Show"
             label={`Show ${word.english}`}
             color="link"
             onPress={() => navigate('PhraseDisplay', {wordId: word.id})}

@@ -1,8 +1,8 @@
 import Button from '../../components/Button';
+import NoResultsCard from '../../components/NoResultsCard';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
 import SearchField from '../../components/SearchField';
-import StateView from '../../components/StateView';
 import useWordSearch from '../../components/useWordSearch';
 import WordSectionList from '../../components/WordSectionList';
 import {isFormalMatch} from '../../domain/formalMatch';
@@ -37,8 +37,7 @@ export default function PhrasebookScreen({navigation, route}) {
             <PhraseRow word={word} showsFormal={isFormalMatch(word, query)} />
           )}
           ListEmptyComponent={
-            <StateView
-              icon="magnify"
+            <NoResultsCard
               title="No phrase found"
               text="Try one word: in English, in Arabic script, or spelled the way it sounds.">
               <Button
@@ -46,7 +45,7 @@ export default function PhrasebookScreen({navigation, route}) {
                 label="Browse by situation"
                 onPress={() => fieldProps.onChangeText('')}
               />
-            </StateView>
+            </NoResultsCard>
           }
         />
       )}

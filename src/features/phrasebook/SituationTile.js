@@ -37,7 +37,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 10,
     padding: spacing.md,
-    paddingRight: spacing.xs,
+    paddingRight: spacing.sm,
   },
   title: {flex: 1},
 });

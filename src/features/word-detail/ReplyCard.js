@@ -1,7 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet} from 'react-native';
 import Card from '../../components/Card';
-import Icon from '../../components/Icon';
 import SectionLabel from '../../components/SectionLabel';
 import WordRow from '../../components/WordRow';
 import {spacing} from '../../config/theme';
@@ -18,7 +17,7 @@ export default function ReplyCard({reply}) {
       <WordRow
         word={reply}
         onPress={() => push('WordDetail', {wordId: reply.id})}
-        accessory={<Icon name="chevron-right" size={20} color="textMuted" />}
+        chevron
       />
     </Card>
   );

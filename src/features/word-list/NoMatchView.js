@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import Button from '../../components/Button';
+import NoResultsCard from '../../components/NoResultsCard';
 import StateView from '../../components/StateView';
 import {KNOWN_INTERVAL_DAYS} from '../../domain/strength';
 
@@ -43,8 +44,7 @@ export default function NoMatchView({query, strength, onClearFilter}) {
     );
   }
   return (
-    <StateView
-      icon="magnify"
+    <NoResultsCard
       title={strength ? `Not in your ${strength} words` : 'Not in your words'}
       text="The Phrasebook has the whole course.">
       <Button
@@ -54,6 +54,6 @@ export default function NoMatchView({query, strength, onClearFilter}) {
         onPress={() => navigate('Phrasebook', {query})}
       />
       {clearFilterButton}
-    </StateView>
+    </NoResultsCard>
   );
 }

@@ -4,6 +4,8 @@ import ChipGroup from '../../components/ChipGroup';
 import useIsNarrowLayout from '../../components/useIsNarrowLayout';
 import {spacing} from '../../config/theme';
 
+/** In a narrower window, regular chips would wrap. */
+const MINIMUM_REGULAR_WIDTH = 375;
 const OPTIONS = [
   {value: null, label: 'All'},
   {value: 'new', label: 'New'},
@@ -17,7 +19,7 @@ const OPTIONS = [
  * @param {(value: import('../../domain/types').Strength | null) => void} props.onChange
  */
 function StrengthFilter({value, onChange}) {
-  const isNarrow = useIsNarrowLayout();
+  const isNarrow = useIsNarrowLayout(MINIMUM_REGULAR_WIDTH);
   return (
     <ChipGroup
       label="Strength"
