@@ -131,8 +131,8 @@ lessons:
       - id: perfect
         syllables: MIY.ya MIY.ya
         arabic: مية مية
-        english: Perfect
-        context: Literally a hundred out of a hundred, often said with a thumbs-up.
+        english: Perfect, a hundred percent
+        context: A cheerful top mark for your day or a job well done, often with a thumbs-up.
         formal: 3alā aḥsan ḥāl
       - id: so-so
         syllables: NUṢ.ṣi NUṢṢ
@@ -295,8 +295,8 @@ lessons:
       - id: do-not-worry-about-it
         syllables: WA.la YHIM.mak
         arabic: ولا يهمك
-        english: Don't give it a thought
-        context: The gracious answer when someone apologises to you.
+        english: No need to apologise
+        context: The gracious answer when someone says sorry, literally "don't let it concern you".
         formal: lā 3alayk
         dependsOn: listener
         forms:
@@ -398,7 +398,7 @@ lessons:
 dialogue:
   id: at-the-door
   title: At the door
-  situation: A man calls on the woman next door one morning.
+  situation: A young man visits the elderly couple next door, and the wife answers.
   roles:
     - Neighbour
     - Host

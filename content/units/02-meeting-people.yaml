@@ -66,8 +66,8 @@ lessons:
       - id: the-pleasure-is-mine
         syllables: A.na AS.3ad
         arabic: أنا أسعد
-        english: The pleasure is mine
-        context: Told that meeting you was a happy chance, you insist that you are happier.
+        english: I'm even happier to have met you
+        context: The set answer when a new acquaintance calls your meeting a lucky chance.
         formal: anā l-as3ad
 
   - id: where-you-are-from
@@ -106,7 +106,7 @@ lessons:
         arabic: أمريكا
         english: America
         context: The everyday name for the United States.
-        formal: al-wilāyāt al-muttaḥida
+        formal: amrīkā
       - id: england
         syllables: in.gil.TI.ra
         arabic: إنجلترا
@@ -116,7 +116,7 @@ lessons:
       - id: egyptian
         syllables: MAṢ.ri
         arabic: مصري
-        english: Egyptian
+        english: Egyptian (person)
         context: Speak well enough and people will joke that you have become one.
         formal: miṣrī
         dependsOn: speaker
@@ -176,7 +176,7 @@ lessons:
       - id: english
         syllables: in.gi.LĪ.zi
         arabic: إنجليزي
-        english: English
+        english: English (language)
         context: The language to ask for when your Arabic runs out.
         formal: al-injilīziyya
       - id: i-do-not-understand
@@ -245,7 +245,7 @@ lessons:
       - id: work
         syllables: SHUGHL
         arabic: شغل
-        english: Work
+        english: Work, a job
         context: It is both what you do all day and the place where you do it.
         formal: 3amal
       - id: teacher
@@ -399,4 +399,4 @@ dialogue:
       role: Visitor
       syllables: A.na AS.3ad!
       arabic: أنا أسعد!
-      english: The pleasure is mine!
+      english: I'm even happier to have met you!

@@ -99,12 +99,12 @@ lessons:
       - id: light
         syllables: kha.FĪF
         arabic: خفيف
-        english: Weak, light
+        english: Weak (tea), light
         context: Ask for your tea this way if the local brew is too much for you.
       - id: strong
         syllables: ti.’ĪL
         arabic: تقيل
-        english: Strong, heavy
+        english: Strong (tea), heavy
         context: Ask for your tea this way and it comes nearly black.
         formal: thaqīl
       - id: spoon
@@ -171,7 +171,7 @@ lessons:
       - id: cold-drink
         syllables: SĀ.’i3
         arabic: ساقع
-        english: Cold, chilled
+        english: Cold (food or drink)
         context: Ask for your drink this way to get one from the fridge.
         formal: bārid
       - id: ice
@@ -281,6 +281,14 @@ lessons:
         english: Keep the change
         context: The easiest way to leave a tip as you hand over a note.
         formal: iḥtafiẓ bil-bāqī
+        dependsOn: listener
+        forms:
+          woman:
+            syllables: KHAL.li l-BĀ.’i
+            arabic: خلي الباقي
+          group:
+            syllables: KHAL.lu l-BĀ.’i
+            arabic: خلوا الباقي
       - id: the-toilet
         syllables: il-ḥam.MĀM
         arabic: الحمام

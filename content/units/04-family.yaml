@@ -70,6 +70,12 @@ lessons:
           woman:
             syllables: mit.gaw.WI.za
             arabic: متجوزة
+      - id: not
+        syllables: MISH
+        arabic: مش
+        english: Not
+        context: Put it before "married" or "I want" to say the opposite.
+        formal: laysa
       - id: my-husband
         syllables: GŌ.zi
         arabic: جوزي
@@ -241,7 +247,7 @@ lessons:
         syllables: ga.MĪL
         arabic: جميل
         english: Beautiful
-        context: Say it of the house, or of the view from the balcony.
+        context: Say it of the house, and add an "a" for something feminine, such as the flat.
         formal: jamīl
       - id: looks-like-you
         syllables: SHA.ba.hak

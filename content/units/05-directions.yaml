@@ -75,7 +75,7 @@ lessons:
         syllables: shi.MĀL
         arabic: شمال
         english: Left (direction)
-        context: In the news it means north, but in the street it is the side your heart is on.
+        context: This is the side your heart is on, and the side the driver sits on.
         formal: yasār
       - id: straight-ahead
         syllables: 3A.la ṬŪL
@@ -187,7 +187,7 @@ lessons:
         formal: fī l-khārij
       - id: on-the-corner
         syllables: 3an-NAṢ.ya
-        arabic: على الناصية
+        arabic: ع الناصية
         english: On the corner
         context: Where two streets meet, you will nearly always find a kiosk.
         formal: 3inda z-zāwiya
@@ -299,7 +299,7 @@ lessons:
         arabic: سلم
         english: Stairs
         context: This is your way up when the power is out.
-        formal: daraj
+        formal: sullam
       - id: i-do-not-know
         syllables: ma3.RAFSH
         arabic: معرفش
@@ -348,7 +348,7 @@ dialogue:
     - id: looking-for-a-pharmacy-confirmation
       role: Passer-by
       syllables: AY.wa, 3an-NAṢ.ya
-      arabic: أيوه، على الناصية
+      arabic: أيوه، ع الناصية
       english: Yes, on the corner.
     - id: looking-for-a-pharmacy-thanks
       role: Visitor

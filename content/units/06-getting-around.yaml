@@ -36,7 +36,7 @@ lessons:
       - id: i-am-going-to
         syllables: A.na RĀ.yiḥ
         arabic: أنا رايح
-        english: I'm going to…
+        english: I'm heading to…
         context: Follow it straight with your destination.
         formal: anā dhāhib ilā
         dependsOn: speaker
@@ -96,7 +96,7 @@ lessons:
         syllables: mis.TA3.gil
         arabic: مستعجل
         english: In a hurry
-        context: Think twice before telling a Cairo driver that you are short of time.
+        context: Tell the driver this and he may look for a way round the jam.
         formal: musta3jil
         dependsOn: speaker
         forms:
@@ -125,7 +125,7 @@ lessons:
       - id: wait
         syllables: is.TAN.na
         arabic: استنى
-        english: Wait
+        english: Wait!
         context: Say it to hold the cab while you run into a shop.
         formal: intaẓir
         dependsOn: listener
@@ -167,7 +167,7 @@ lessons:
       - id: line
         syllables: KHAṬṬ
         arabic: خط
-        english: Line, route
+        english: Line (metro or bus)
         context: Each one has its own number and its own colour on the map.
       - id: the-next-stop
         syllables: il-ma.ḤAṬ.ṭa g-GAY.ya
@@ -198,7 +198,7 @@ lessons:
       - id: exit
         syllables: khu.RŪG
         arabic: خروج
-        english: Exit
+        english: Exit, way out
         context: Follow this sign to get back up to the street.
         formal: khurūj
 
@@ -210,7 +210,7 @@ lessons:
       - id: microbus
         syllables: mik.ru.BĀṢ
         arabic: ميكروباص
-        english: Shared minivan
+        english: Microbus (shared van)
         context: It leaves when it is full and stops wherever you ask.
         formal: ḥāfila ṣaghīra
       - id: bus
@@ -222,7 +222,7 @@ lessons:
       - id: terminal
         syllables: MAW.’af
         arabic: موقف
-        english: Minivan terminal
+        english: Microbus terminal
         context: This is the busy yard where drivers shout out their destinations.
         formal: mawqif
       - id: get-in
@@ -319,8 +319,8 @@ lessons:
             arabic: توصلوا بالسلامة
       - id: glad-you-arrived
         syllables: ḥam.DIL.la 3as-sa.LĀ.ma
-        arabic: حمد الله على السلامة
-        english: Glad you're back safely
+        arabic: حمد الله ع السلامة
+        english: Glad you've arrived safely
         context: Greet anyone with it after a journey or a stay in hospital.
         formal: ḥamdan lillāh 3alā s-salāma
         reply: god-keep-you-safe
@@ -372,7 +372,7 @@ dialogue:
     - id: a-ride-downtown-arrival
       role: Driver
       syllables: ḥam.DIL.la 3as-sa.LĀ.ma
-      arabic: حمد الله على السلامة
+      arabic: حمد الله ع السلامة
       english: Glad you got here safely.
     - id: a-ride-downtown-arrival-reply
       role: Passenger

@@ -13,6 +13,12 @@ lessons:
         english: How many?
         context: The waiter asks this when you forget to give a number.
         formal: kam
+      - id: what
+        syllables: ĒH?
+        arabic: إيه؟
+        english: What?
+        context: It ends the question as you take each friend's order, but alone it is too blunt for an elder.
+        formal: mādhā
       - id: one
         syllables: WĀ.ḥid
         arabic: واحد
@@ -63,6 +69,12 @@ lessons:
           woman:
             syllables: nim.RI.tik KĀM?
             arabic: نمرتك كام؟
+      - id: of-course
+        syllables: ṬAB.3an
+        arabic: طبعا
+        english: Of course
+        context: The warm answer when a new friend asks to keep in touch.
+        formal: biṭ-ṭab3
       - id: zero
         syllables: ṢIFR
         arabic: صفر
@@ -242,7 +254,7 @@ lessons:
         syllables: MIY.ya
         arabic: مِيّة
         english: A hundred
-        context: Ten tens, and just one vowel away from the word for water.
+        context: Ten tens, which changes to "mīt" before a noun such as "pound".
         formal: mi’a
       - id: two-hundred
         syllables: mi.TĒN
@@ -296,9 +308,9 @@ dialogue:
       english: That makes sixty pounds.
     - id: two-juices-payment
       role: Customer
-      syllables: sab.3ĪN, wi KHAL.li l-BĀ.’i
-      arabic: سبعين، وخلي الباقي
-      english: Here's seventy, and keep the change.
+      syllables: it.FAḌ.ḍal, wi KHAL.li l-BĀ.’i
+      arabic: اتفضل، وخلي الباقي
+      english: Here you are, and keep the change.
     - id: two-juices-thanks
       role: Seller
       syllables: SHUK.ran, naw.WAR.ti!

@@ -132,11 +132,11 @@ lessons:
         arabic: زبادي
         english: Yoghurt
         context: A little pot of it is the classic light supper.
-        formal: laban rā’ib
+        formal: laban zabādī
       - id: oil
         syllables: ZĒT
         arabic: زيت
-        english: Oil
+        english: Cooking oil
         context: A spoonful goes over every plate of beans.
         formal: zayt
       - id: bottle
@@ -218,7 +218,7 @@ lessons:
         arabic: غالي
         english: Expensive
         context: Say it with raised eyebrows on hearing the first price.
-        formal: bāhiẓ
+        formal: ghālin
       - id: cheap
         syllables: ri.KHĪṢ
         arabic: رخيص
@@ -253,7 +253,7 @@ lessons:
         syllables: HĀ.khud DA
         arabic: هاخد ده
         english: I'll take this one
-        context: Point to your choice and say it once the price is agreed.
+        context: Say it once the price is agreed, ending in "di" if the thing is feminine.
         formal: sa-ākhudh hādhā
       - id: no-need-to-pay
         syllables: KHAL.li 3AN.nak
@@ -268,8 +268,9 @@ lessons:
             syllables: KHAL.li 3AN.nik
             arabic: خلي عنك
           group:
-            syllables: KHAL.li 3an.NU.ku
-            arabic: خلي عنكو
+            syllables: KHAL.lu 3an.NU.ku
+            arabic: خلوا عنكو
+        doubt: Sellers also say khallīha 3alēna or just khalli; check which a learner hears most.
 
 dialogue:
   id: a-white-shirt

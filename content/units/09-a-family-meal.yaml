@@ -42,7 +42,7 @@ lessons:
         syllables: il-BĒT BĒ.tak
         arabic: البيت بيتك
         english: Make yourself at home
-        context: Hosts tell a shy guest that the house belongs to them.
+        context: Hosts say it to put a shy guest at ease.
         formal: al-bayt baytuk
         reply: thank-you
         dependsOn: listener
@@ -154,6 +154,7 @@ lessons:
         english: Delicious
         context: Say it after the first mouthful, when everyone is waiting for your verdict.
         formal: ladhīdh
+        doubt: Understood everywhere, but check whether ḥilw ’awi or tuḥfa is more natural at a family table.
       - id: bless-your-hands
         syllables: TIS.lam Ī.dak
         arabic: تسلم إيدك
@@ -278,7 +279,7 @@ lessons:
         syllables: wal.LĀ.hi
         arabic: والله
         english: Honestly, I swear
-        context: This small oath shows that your refusal is real and not just manners.
+        context: This small oath shows that your refusal is real, though many Christians avoid it.
       - id: i-do-not-eat
         syllables: ma.ba.KULSH
         arabic: مباكلش
@@ -295,13 +296,13 @@ lessons:
         syllables: SUF.ra DAY.ma
         arabic: سفرة دايمة
         english: May your table always be full
-        context: A guest says this blessing on getting up from a meal.
+        context: A guest says this on getting up from a meal, but never in a house of mourning.
         formal: adāma llāh ni3matakum
         reply: may-your-life-last
       - id: may-your-life-last
         syllables: DĀ.mit ḥa.YĀ.tak
         arabic: دامت حياتك
-        english: May your life be long
+        english: May your life be long (host's reply)
         context: The host's answer when a guest blesses the table.
         formal: dāmat ḥayātuk
         dependsOn: listener
@@ -321,7 +322,7 @@ lessons:
       - id: much-obliged
         syllables: mu.ta.SHAK.kir
         arabic: متشكر
-        english: I'm very grateful
+        english: I'm grateful
         context: A warmer, more personal way to thank someone.
         formal: shākir lak
         reply: you-are-welcome
@@ -349,7 +350,7 @@ lessons:
         syllables: TA.3a.bak RĀ.ḥa
         arabic: تعبك راحة
         english: It was no trouble
-        context: The host insists that getting tired for you is a rest.
+        context: Thanked for all that effort, the host insists that it was a rest.
         formal: lā 3anā’a fī dhālik
         dependsOn: listener
         forms:

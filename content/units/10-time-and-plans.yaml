@@ -77,13 +77,13 @@ lessons:
         syllables: in-na.HAR.da
         arabic: النهارده
         english: Today
-        context: Most plans here are made for the very same date.
+        context: Use it for anything between waking up and going to bed.
         formal: al-yawm
       - id: tomorrow
         syllables: BUK.ra
         arabic: بكرة
         english: Tomorrow
-        context: The next day, or from a government office, some day.
+        context: Put "after" before it to move a plan one day further on.
         formal: ghadan
       - id: yesterday
         syllables: im.BĀ.riḥ
@@ -98,7 +98,7 @@ lessons:
         context: The hours between the midday prayer and sunset.
         formal: ba3da ẓ-ẓuhr
       - id: next-week
-        syllables: il-is.BŪ3 ig-GAYY
+        syllables: il-us.BŪ3 ig-GAYY
         arabic: الأسبوع الجاي
         english: Next week
         context: Offer this when the coming few days are already full.
@@ -137,13 +137,13 @@ lessons:
         syllables: it-ta.LĀT
         arabic: التلات
         english: Tuesday
-        context: The third day of the week, named after its number.
+        context: Named after the number three, counting from Sunday.
         formal: ath-thulāthā’
       - id: wednesday
         syllables: LAR.ba3
         arabic: الأربع
         english: Wednesday
-        context: The fourth day of the week, named after its number.
+        context: Named after the number four, counting from Sunday.
         formal: al-arbi3ā’
       - id: thursday
         syllables: il-kha.MĪS
@@ -161,7 +161,7 @@ lessons:
         syllables: a.GĀ.za
         arabic: أجازة
         english: Day off, holiday
-        context: Any break from work, from a single morning to a summer at the coast.
+        context: Any break from work, from a long weekend to a summer at the coast.
         formal: 3uṭla
 
   - id: on-the-phone
@@ -196,7 +196,7 @@ lessons:
       - id: busy
         syllables: mash.GHŪL
         arabic: مشغول
-        english: Busy
+        english: Busy (person)
         context: Say it when you cannot talk because your hands are full.
         dependsOn: speaker
         forms:
@@ -218,7 +218,7 @@ lessons:
             syllables: ha.kal.LIM.ku
             arabic: هاكلمكو
       - id: mobile-phone
-        syllables: mu.BĀYL
+        syllables: mu.BĀ.yil
         arabic: موبايل
         english: Mobile phone
         context: The thing in your pocket goes by a name borrowed from English.
@@ -318,15 +318,15 @@ dialogue:
   lines:
     - id: a-plan-by-phone-opening
       role: Caller
-      syllables: a.LŌ? FĀ.ḍi n-na.HAR.da?
-      arabic: ألو؟ فاضي النهارده؟
-      english: Hello? Are you free today?
+      syllables: a.LŌ? iz.ZAY.yak? FĀ.ḍi n-na.HAR.da?
+      arabic: ألو؟ إزيك؟ فاضي النهارده؟
+      english: Hello? How are you? Are you free today?
       stressException: alō is a French loanword that keeps its final stress.
     - id: a-plan-by-phone-busy
       role: Friend
-      syllables: LA’ wal.LĀ.hi, mash.GHŪL
-      arabic: لأ والله، مشغول
-      english: No, honestly, I'm busy.
+      syllables: il-ḤAM.du lil.LĀH, mash.GHŪL shu.WAY.ya
+      arabic: الحمد لله، مشغول شوية
+      english: Fine, thank God. I'm a little busy.
     - id: a-plan-by-phone-suggestion
       role: Caller
       syllables: nit.’Ā.bil BUK.ra?

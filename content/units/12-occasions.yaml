@@ -34,7 +34,7 @@ lessons:
       - id: congratulations-reply
         syllables: al.LĀH yi.BĀ.rik FĪK
         arabic: الله يبارك فيك
-        english: God bless you too
+        english: God bless you (when congratulated)
         context: When you are congratulated, this is expected in place of a plain thank-you.
         formal: bāraka llāh fīk
         dependsOn: listener
@@ -49,7 +49,7 @@ lessons:
         syllables: 3u’.BĀ.lak
         arabic: عقبالك
         english: May you be next
-        context: Every single guest hears this wish all night long.
+        context: Unmarried guests hear this wish all night long.
         formal: al-3uqbā lak
         reply: god-keep-you
         dependsOn: listener
@@ -60,10 +60,11 @@ lessons:
           group:
             syllables: 3u’.BAL.ku
             arabic: عقبالكو
+        doubt: Check whether rabbina ykhallīk or ya rabb is the more usual reply.
       - id: engagement
         syllables: khu.ṬŪ.ba
         arabic: خطوبة
-        english: Engagement
+        english: Engagement (to marry)
         context: The party where the rings and the gold are presented.
         formal: khiṭba
       - id: may-it-end-well
@@ -115,9 +116,9 @@ lessons:
       - id: happy-eid
         syllables: 3ĪD sa.3ĪD
         arabic: عيد سعيد
-        english: Happy feast day
-        context: This cheerful wish suits any religious holiday, Muslim or Christian.
-        reply: many-happy-returns-reply
+        english: Happy Eid, happy feast
+        context: A cheerful wish for a religious holiday, usually said along with the yearly greeting.
+        reply: many-happy-returns
       - id: feast-biscuits
         syllables: KAḤK
         arabic: كحك
@@ -181,9 +182,10 @@ lessons:
         syllables: 3ĪD mi.LĀD ma.GĪD
         arabic: عيد ميلاد مجيد
         english: Merry Christmas
-        context: Say it to Coptic friends on the seventh of January.
+        context: The formal wish for Coptic friends on the seventh of January, also written on cards.
         formal: 3īd mīlād majīd
-        reply: many-happy-returns-reply
+        reply: many-happy-returns
+        doubt: Check with a Coptic speaker whether this is said aloud or mostly written.
       - id: easter
         syllables: 3ĪD il-’i.YĀ.ma
         arabic: عيد القيامة
@@ -213,21 +215,21 @@ lessons:
       - id: only-god-remains
         syllables: il-ba.QĀ’ lil.LĀH
         arabic: البقاء لله
-        english: Only God is eternal
+        english: Only God is eternal (condolence)
         context: The usual condolence to a Muslim family, said quietly with a handshake.
         formal: al-baqā’ lillāh
         reply: only-god-remains-reply
       - id: only-god-remains-reply
         syllables: wi NI3.ma bil.LĀH
         arabic: ونعم بالله
-        english: God is our best support
+        english: We trust in God (mourner's reply)
         context: A mourner answers with this on being reminded that God alone endures.
         formal: wa-ni3ma billāh
       - id: sorry-for-your-loss
         syllables: il-ba.’IY.ya f-ḥa.YĀ.tak
         arabic: البقية في حياتك
         english: I'm sorry for your loss
-        context: Heard in both faiths, it wishes the mourner the years that the dead did not live.
+        context: A traditional condolence in both faiths, though some devout Muslims avoid it.
         formal: aḥsana llāh 3azā’ak
         reply: sorry-for-your-loss-reply
         dependsOn: listener
@@ -241,7 +243,7 @@ lessons:
       - id: sorry-for-your-loss-reply
         syllables: ḥa.YĀ.tak il-BA’.ya
         arabic: حياتك الباقية
-        english: May your own life be spared
+        english: May your life go on (mourner's reply)
         context: The mourner's answer, which returns the wish for many more years.
         formal: aṭāla llāh baqā’ak
         dependsOn: listener
@@ -267,8 +269,8 @@ lessons:
       - id: god-comfort-you
         syllables: rab.BI.na y3az.ZĪK
         arabic: ربنا يعزيك
-        english: May God console you
-        context: The usual words to a grieving Christian, at the church or at home.
+        english: God console you (to a Christian)
+        context: The usual words to a grieving Copt, at the church or at home.
         formal: 3azzāka llāh
         reply: god-keep-you
         dependsOn: listener
@@ -280,6 +282,21 @@ lessons:
             syllables: rab.BI.na y3az.ZĪ.ku
             arabic: ربنا يعزيكو
         doubt: Check with a Coptic speaker which reply is usual.
+      - id: god-give-you-patience
+        syllables: rab.BI.na yṣab.BA.rak
+        arabic: ربنا يصبرك
+        english: God help you bear it
+        context: These words suit a mourner of either faith, so they are safe when you are unsure.
+        formal: alhamaka llāh aṣ-ṣabr
+        reply: let-us-hope
+        dependsOn: listener
+        forms:
+          woman:
+            syllables: rab.BI.na yṣab.BA.rik
+            arabic: ربنا يصبرك
+          group:
+            syllables: rab.BI.na yṣab.BAR.ku
+            arabic: ربنا يصبركو
 
   - id: everyday-blessings
     title: Everyday blessings
@@ -295,7 +312,7 @@ lessons:
       - id: fresh-haircut-reply
         syllables: al.LĀH YIN.3im 3a.LĒK
         arabic: الله ينعم عليك
-        english: God grant you comfort too
+        english: God bless you (after your haircut)
         context: The answer to your barber's good wish as you get up from the chair.
         formal: an3ama llāh 3alayk
         dependsOn: listener
@@ -338,7 +355,7 @@ lessons:
       - id: let-us-hope
         syllables: ya RABB
         arabic: يا رب
-        english: Let's hope so, Lord
+        english: Amen, please God
         context: Say it with a glance upwards whenever someone wishes you well.
         formal: āmīn
       - id: stay-strong
@@ -398,9 +415,9 @@ dialogue:
       english: Over there, next to Mum.
     - id: congratulating-the-family-compliment
       role: Guest
-      syllables: il-fus.TĀN ga.MĪL ’A.wi!
-      arabic: الفستان جميل قوي!
-      english: The dress is so beautiful!
+      syllables: ma SHĀ’ al.LĀH, il-fus.TĀN ga.MĪL!
+      arabic: ما شاء الله، الفستان جميل!
+      english: What a blessing! The dress is beautiful!
     - id: congratulating-the-family-wish
       role: Guest
       syllables: 3u’.BĀ.lak in SHĀ’ al.LĀH
@@ -410,4 +427,4 @@ dialogue:
       role: Brother of the bride
       syllables: ya RABB! rab.BI.na ykhal.LĪ.ki
       arabic: يا رب! ربنا يخليكي
-      english: Let's hope so! That's so kind.
+      english: Amen! That's so kind.
