@@ -124,3 +124,20 @@ func TestDecodeReportsMissingFFmpeg(t *testing.T) {
 
 	assert.ErrorContains(t, err, "ffmpeg is not on PATH")
 }
+
+func TestIsClippedDetectsOverloadInEachFormat(t *testing.T) {
+	for _, extension := range audio.Extensions {
+		t.Run(extension, func(t *testing.T) {
+			path := contenttest.WriteAudioFile(t, filepath.Join(t.TempDir(), "clipped"+extension), generateTone(500, 1.5))
+
+			samples, err := audio.Decode(t.Context(), path)
+
+			require.NoError(t, err)
+			assert.True(t, samples.IsClipped())
+		})
+	}
+}
+
+func TestIsClippedAcceptsSingleFullScalePeak(t *testing.T) {
+	assert.False(t, append(generateTone(500, 0.8), 1).IsClipped())
+}

@@ -14,7 +14,8 @@ const (
 
 	silenceDBFS = -100.0
 
-	clippingAmplitude = 0.97
+	// clippingAmplitude is below 1 because AAC and MP3 encoders attenuate a clipped signal.
+	clippingAmplitude = 0.9
 	maxClippedRatio   = 0.005
 )
 
