@@ -73,7 +73,7 @@ export function createAccountSlice(context) {
         return;
       }
       if ((await tokenStore.getToken()) === null) {
-        set({isSessionExpired: true});
+        await get().expireSession();
       } else if (!hasProgress(record)) {
         await get().checkForBackup();
       }
@@ -81,7 +81,7 @@ export function createAccountSlice(context) {
 
     /** Keeps the account and its backup link for the next sign-in. */
     async expireSession() {
-      set({isSessionExpired: true});
+      set({isSessionExpired: true, backupNotice: {kind: 'session_expired'}});
       await tokenStore.deleteToken().catch(logBackgroundError);
     },
 

@@ -5,7 +5,7 @@ import {hasProgress} from '../domain/learnerRecord';
  * What Home asks of the learner.
  *
  * @typedef {{kind: 'backup_found', summary: import('../domain/backup').BackupSummary}
- *   | {kind: 'no_backup'}
+ *   | {kind: 'no_backup' | 'session_expired'}
  *   | {kind: 'check_failed' | 'upload_failed', errorCode: string}} BackupNotice
  */
 
@@ -56,7 +56,7 @@ export function createBackgroundBackupSlice({set, get}) {
     async checkForBackup() {
       const {sessionNumber} = get();
       const backupNotice = await findBackupNotice();
-      if (get().sessionNumber === sessionNumber) {
+      if (get().sessionNumber === sessionNumber && !get().isSessionExpired) {
         set({backupNotice});
       }
     },

@@ -22,7 +22,7 @@ export function captureSession({get, adapters}) {
   async function readToken() {
     const token = await adapters.tokenStore.getToken();
     assertCurrent();
-    if (token === null || get().record.account === null) {
+    if (token === null) {
       throw new ApiError({code: 'unauthorized', message: 'no token is stored'});
     }
     return token;
@@ -33,6 +33,9 @@ export function captureSession({get, adapters}) {
    * missing or refused, and with `canceled` when the session has ended.
    */
   async function sendRequest(send) {
+    if (get().record.account === null) {
+      throw new ApiError({code: 'unauthorized', message: 'account is null'});
+    }
     try {
       const response = await send(await readToken());
       assertCurrent();

@@ -3,6 +3,7 @@ import {useEffect} from 'react';
 import Screen from '../../components/Screen';
 import {useAdapters, useAppStore} from '../../store/AppContext';
 import {useDueItems} from '../../store/useDueItems';
+import {BackupNotice} from '../account';
 import CourseUnavailableView from './CourseUnavailableView';
 import HomeHeader from './HomeHeader';
 import NextLessonCard from './NextLessonCard';
@@ -31,6 +32,7 @@ export default function HomeScreen({navigation}) {
   }
   return (
     <Screen header={header}>
+      <BackupNotice />
       <NextLessonCard />
       <ReviewCard dueItems={dueItems} nextDueMs={nextDueMs} nowMs={nowMs} />
       <StreakCard nowMs={nowMs} />

@@ -1,1 +1,7 @@
-export const settingsScreens = [];
+import AboutScreen from './AboutScreen';
+import SettingsScreen from './SettingsScreen';
+
+export const settingsScreens = [
+  {name: 'Settings', component: SettingsScreen},
+  {name: 'About', component: AboutScreen},
+];

@@ -1,0 +1,80 @@
+import {createFakeManifest} from '../../dev/fakeApi';
+import {createRecord} from '../../dev/testing/recordBuilders';
+import {needsSecondConfirmation, selectNewerSource} from './backup';
+
+const EARLIER = '2027-03-08T09:00:00Z';
+const LATER = '2027-03-09T09:00:00.5Z';
+
+/** Returns a record with 2 lessons, all of which a backup at `lastBackupAt` contained. */
+function createLinkedRecord(lastBackupAt = EARLIER) {
+  const record = createRecord(createFakeManifest(), {doneLessonCount: 2});
+  const {changeCount} = record;
+  return {
+    ...record,
+    backupLink: {uid: 'uid', revision: 'old', lastBackupAt, changeCount},
+  };
+}
+
+function createSummary(overrides) {
+  return {
+    lessonCount: 2,
+    reviewCount: 0,
+    lastBackupAt: LATER,
+    revision: 'new',
+    ...overrides,
+  };
+}
+
+describe('selectNewerSource', () => {
+  test('selects a backup that is newer than the phone’s', () => {
+    expect(selectNewerSource(createLinkedRecord(), createSummary())).toBe(
+      'backup',
+    );
+  });
+
+  test('selects a phone whose last backup is newer', () => {
+    const summary = createSummary({lastBackupAt: EARLIER});
+
+    expect(selectNewerSource(createLinkedRecord(LATER), summary)).toBe('phone');
+  });
+
+  test('selects the backup for a phone that never backed up', () => {
+    expect(selectNewerSource({backupLink: null}, createSummary())).toBe(
+      'backup',
+    );
+  });
+});
+
+describe('needsSecondConfirmation', () => {
+  test('is false for restoring over progress that is backed up', () => {
+    const summary = createSummary({lessonCount: 3});
+
+    expect(
+      needsSecondConfirmation(createLinkedRecord(), summary, 'backup'),
+    ).toBe(false);
+  });
+
+  test('is true for restoring over a change since the last backup', () => {
+    const record = {...createLinkedRecord(), changeCount: 99};
+
+    expect(needsSecondConfirmation(record, createSummary(), 'backup')).toBe(
+      true,
+    );
+  });
+
+  test('is true for restoring a backup with fewer lessons', () => {
+    const summary = createSummary({lessonCount: 1});
+
+    expect(
+      needsSecondConfirmation(createLinkedRecord(), summary, 'backup'),
+    ).toBe(true);
+  });
+
+  test('is true for replacing a backup with more reviews', () => {
+    const summary = createSummary({reviewCount: 1});
+
+    expect(
+      needsSecondConfirmation(createLinkedRecord(), summary, 'phone'),
+    ).toBe(true);
+  });
+});

@@ -1,0 +1,46 @@
+import Button from '../../../components/Button';
+import Screen from '../../../components/Screen';
+import ScreenHeader from '../../../components/ScreenHeader';
+import StateView from '../../../components/StateView';
+import {useAppStore} from '../../../store/AppContext';
+import {useBackupActions} from './useBackupActions';
+
+/** Asks before a backup omits the log segments that cannot be read. */
+export default function UnreadableHistoryScreen({navigation}) {
+  const discardUnreadableLogs = useAppStore(
+    state => state.discardUnreadableLogs,
+  );
+  const {isPending, startBackup} = useBackupActions({
+    onTransferred: navigation.goBack,
+  });
+
+  async function backUpReadableLogs() {
+    await discardUnreadableLogs();
+    await startBackup();
+  }
+
+  return (
+    <Screen
+      header={<ScreenHeader onBack={navigation.goBack} />}
+      footer={
+        <>
+          <Button
+            label="Back up without it"
+            loading={isPending}
+            onPress={backUpReadableLogs}
+          />
+          <Button
+            kind="secondary"
+            label="Not now"
+            onPress={navigation.goBack}
+          />
+        </>
+      }>
+      <StateView
+        icon="history"
+        title="Some history didn’t open"
+        text="The list of some past answers is damaged on this phone. Your lessons, streak and review dates are fine. Backing up now leaves those answers out for good."
+      />
+    </Screen>
+  );
+}
