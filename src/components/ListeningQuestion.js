@@ -4,21 +4,29 @@ import {StyleSheet, View} from 'react-native';
 import {spacing} from '../config/theme';
 import {createAnswerOptions} from '../domain/answerOptions';
 import {useAdapters} from '../store/AppContext';
-import AnswerFeedback from './AnswerFeedback';
+import AnswerFeedback, {FEEDBACK_BY_OUTCOME} from './AnswerFeedback';
 import AnswerOption from './AnswerOption';
 import Button from './Button';
 import ListeningPrompt from './ListeningPrompt';
 import StepLayout from './StepLayout';
 import useIsShortScreen from './useIsShortScreen';
 
-function getOptionStatus(option, word, pickedWord) {
-  if (pickedWord === null) {
+/** @param {{pickedWord: import('../domain/types').Word | null} | null} answer */
+function getOptionStatus(option, word, answer) {
+  if (answer === null) {
     return 'open';
   }
   if (option === word) {
     return 'correct';
   }
-  return option === pickedWord ? 'wrong' : 'unpicked';
+  return option === answer.pickedWord ? 'wrong' : 'unpicked';
+}
+
+function getOutcome({pickedWord}, word) {
+  if (pickedWord === null) {
+    return 'unsure';
+  }
+  return pickedWord === word ? 'correct' : 'wrong';
 }
 
 /**
@@ -29,7 +37,7 @@ function getOptionStatus(option, word, pickedWord) {
  * @param {import('../domain/wordForms').WordForm} props.form
  * @param {(isCorrect: boolean) => void} [props.onPick]
  * @param {(isCorrect: boolean) => void} props.onContinue
- * @param {() => void} [props.onReveal] Offers "Reveal" as the alternative to a pick.
+ * @param {() => void} [props.onReveal] Replaces "Not sure", which counts as a miss, with "Reveal".
  */
 export default function ListeningQuestion({
   course,
@@ -44,13 +52,11 @@ export default function ListeningQuestion({
   const [options] = useState(() =>
     createAnswerOptions(course, word, Math.random),
   );
-  const [pickedWord, setPickedWord] = useState(null);
-  const isAnswered = pickedWord !== null;
-  const isCorrect = pickedWord === word;
-  const feedbackTone = isCorrect ? 'success' : 'error';
+  const [answer, setAnswer] = useState(null);
+  const outcome = answer && getOutcome(answer, word);
 
   function pickOption(option) {
-    setPickedWord(option);
+    setAnswer({pickedWord: option});
     if (option === word) {
       haptics.signalSuccess();
     } else {
@@ -59,22 +65,26 @@ export default function ListeningQuestion({
     onPick?.(option === word);
   }
 
-  const footer = isAnswered ? (
+  const footer = outcome ? (
     <AnswerFeedback
       word={word}
       form={form}
-      isCorrect={isCorrect}
-      onContinue={() => onContinue(isCorrect)}
+      outcome={outcome}
+      onContinue={() => onContinue(outcome === 'correct')}
     />
   ) : (
-    onReveal && <Button kind="secondary" label="Reveal" onPress={onReveal} />
+    <Button
+      kind="secondary"
+      label={onReveal ? 'Reveal' : 'Not sure'}
+      onPress={onReveal ?? (() => setAnswer({pickedWord: null}))}
+    />
   );
 
   return (
     <StepLayout
-      phase={isAnswered ? 'feedback' : 'question'}
+      phase={outcome ?? 'question'}
       footer={footer}
-      footerTone={isAnswered ? feedbackTone : undefined}>
+      footerTone={FEEDBACK_BY_OUTCOME[outcome]?.tone}>
       <ListeningPrompt utterance={form.utterance} compact={isShortScreen} />
       <View
         role="group"
@@ -84,7 +94,7 @@ export default function ListeningQuestion({
           <AnswerOption
             key={option.id}
             label={option.english}
-            status={getOptionStatus(option, word, pickedWord)}
+            status={getOptionStatus(option, word, answer)}
             compact={isShortScreen}
             onPress={() => pickOption(option)}
           />

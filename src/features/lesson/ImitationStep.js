@@ -1,5 +1,6 @@
 import {useEffect, useEffectEvent, useState} from 'react';
 
+import Badge from '../../components/Badge';
 import Button from '../../components/Button';
 import Notice from '../../components/Notice';
 import RecordControl from '../../components/RecordControl';
@@ -100,6 +101,11 @@ export default function ImitationStep({word, form, onDone, onSkip}) {
         </>
       }>
       <ImitationPanel word={word} form={form}>
+        <Badge
+          tone={isRecording ? 'error' : 'info'}
+          icon={isRecording ? 'record' : 'microphone'}
+          label={isRecording ? 'Recording. Say it now' : 'Your turn'}
+        />
         <RecordControl recorder={recorder} onRecord={captureRecording} />
       </ImitationPanel>
     </StepLayout>

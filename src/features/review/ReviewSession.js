@@ -52,7 +52,7 @@ export default function ReviewSession({course, queue, onReviewMore}) {
     }
     return (
       <ReviewQuestion
-        key={session.questionKey}
+        key={session.questionNumber}
         course={course}
         item={item}
         word={word}

@@ -1,10 +1,19 @@
+import pLimit from 'p-limit';
 import {useRef, useState} from 'react';
 
 import {useAppStore} from '../../store/AppContext';
 
+const INITIAL_PROGRESS = {
+  index: 0,
+  grades: [],
+  gradeReceipt: null,
+  // Rises whenever a question starts: after each item, and after an undo.
+  questionNumber: 1,
+  isCompletionStored: false,
+};
+
 /**
- * Runs a review of `queue`. The position moves only once a grade is stored, and
- * an action that arrives during a write is ignored.
+ * Runs a review of `queue`. The position moves only once a grade is stored.
  *
  * @param {import('../../domain/types').ReviewItem[]} queue
  */
@@ -12,69 +21,78 @@ export default function useReviewSession(queue) {
   const gradeItem = useAppStore(state => state.gradeItem);
   const undoGrade = useAppStore(state => state.undoGrade);
   const completeReview = useAppStore(state => state.completeReview);
-  const [progress, setProgress] = useState({
-    index: 0,
-    grades: [],
-    gradeReceipt: null,
-    undoCount: 0,
-  });
-  const isWritingRef = useRef(false);
-  const isCountedRef = useRef(false);
+  const [serialize] = useState(() => pLimit(1));
+  const [progress, setProgress] = useState(INITIAL_PROGRESS);
+  const latestProgressRef = useRef(INITIAL_PROGRESS);
 
-  /** Applies the changes that `write` resolves to. */
-  async function updateProgress(write) {
-    if (isWritingRef.current) {
-      return;
-    }
-    isWritingRef.current = true;
-    const changes = await write();
-    setProgress(previous => ({...previous, ...changes}));
-    isWritingRef.current = false;
+  /**
+   * Runs `update` after the pending ones, unless they have ended the question
+   * that is on display. That drops a second tap during a slow write.
+   */
+  function updateProgress(update) {
+    serialize(async () => {
+      const latestProgress = latestProgressRef.current;
+      if (latestProgress.questionNumber === progress.questionNumber) {
+        latestProgressRef.current = await update(latestProgress);
+        setProgress(latestProgressRef.current);
+      }
+    });
   }
 
-  async function storeGrade(grade, elapsedMs) {
-    const {id} = queue[progress.index];
-    const gradeReceipt = await gradeItem(id, grade, elapsedMs);
-    return {gradeReceipt, grades: [...progress.grades, grade]};
+  async function storeGrade(current, grade, elapsedMs) {
+    const isGraded = current.grades.length > current.index;
+    if (isGraded) {
+      return current;
+    }
+    const gradeReceipt = await gradeItem(
+      queue[current.index].id,
+      grade,
+      elapsedMs,
+    );
+    return {...current, gradeReceipt, grades: [...current.grades, grade]};
   }
 
   /** A review counts once, also when its last grade is undone and given again. */
-  async function advanceIndex() {
-    const index = progress.index + 1;
-    if (index === queue.length && !isCountedRef.current) {
-      isCountedRef.current = true;
-      await completeReview();
+  async function advanceIndex(current) {
+    const index = current.index + 1;
+    const next = {
+      ...current,
+      index,
+      questionNumber: current.questionNumber + 1,
+    };
+    if (index < queue.length || current.isCompletionStored) {
+      return next;
     }
-    return {index};
+    await completeReview();
+    return {...next, isCompletionStored: true};
   }
 
-  async function revertGrade() {
-    await undoGrade(progress.gradeReceipt);
-    const grades = progress.grades.slice(0, -1);
+  async function revertGrade(current) {
+    await undoGrade(current.gradeReceipt);
+    const grades = current.grades.slice(0, -1);
     return {
+      ...current,
       index: grades.length,
       grades,
       gradeReceipt: null,
-      undoCount: progress.undoCount + 1,
+      questionNumber: current.questionNumber + 1,
     };
   }
 
   return {
     index: progress.index,
     grades: progress.grades,
-    /** Changes whenever a question must start afresh. */
-    questionKey: `${progress.index}:${progress.undoCount}`,
+    questionNumber: progress.questionNumber,
     canUndo: progress.gradeReceipt !== null,
 
     /** Grades the current item and stays on it, for the feedback of a pick. */
     submitGrade: (grade, elapsedMs) =>
-      updateProgress(() => storeGrade(grade, elapsedMs)),
+      updateProgress(current => storeGrade(current, grade, elapsedMs)),
     showNextItem: () => updateProgress(advanceIndex),
     submitGradeAndAdvance: (grade, elapsedMs) =>
-      updateProgress(async () => ({
-        ...(await storeGrade(grade, elapsedMs)),
-        ...(await advanceIndex()),
-      })),
+      updateProgress(async current =>
+        advanceIndex(await storeGrade(current, grade, elapsedMs)),
+      ),
     undoLastGrade: () => updateProgress(revertGrade),
   };
 }

@@ -1,0 +1,123 @@
+import {screen} from '@testing-library/react-native';
+
+import {advanceTime, pressControl} from '../../../dev/testing/renderApp';
+import {
+  openReview,
+  pressControls,
+  pressTwice,
+  renderWithDueItems,
+} from '../../../dev/testing/sessionSteps';
+
+const HOUR_MS = 60 * 60 * 1000;
+const GOOD = 'Good, 1 day';
+const ITEMS = [{wordId: 'tea'}, {wordId: 'coffee'}];
+
+const listGrades = device =>
+  device.readRecord().recentLogs.map(log => log.grade);
+
+test('a correct pick is stored as Good before "Continue"', async () => {
+  const device = await openReview(ITEMS);
+
+  await pressControl('Tea');
+
+  expect(listGrades(device)).toEqual(['good']);
+});
+
+test('a wrong pick is Again', async () => {
+  const device = await openReview(ITEMS);
+
+  await pressControl(
+    ['Coffee', 'Water'].find(name => screen.queryByRole('button', {name})),
+  );
+
+  expect(listGrades(device)).toEqual(['again']);
+});
+
+test('each grade button shows its interval', async () => {
+  await openReview([{wordId: 'tea', reps: 2, intervalDays: 10}]);
+
+  await pressControl('Reveal');
+
+  const buttons = screen.getAllByRole('button', {name: /, \d+ (min|days)$/});
+  expect(buttons.map(button => button.props.accessibilityLabel)).toEqual([
+    'Again, 10 min',
+    'Hard, 12 days',
+    'Good, 25 days',
+    'Easy, 33 days',
+  ]);
+});
+
+test('elapsedMs is the real duration when the clock is set back', async () => {
+  const device = await openReview(ITEMS);
+  await advanceTime(3000);
+  jest.setSystemTime(Date.now() - HOUR_MS);
+
+  await pressControl('Tea');
+
+  // 500 ms passed after the press that opened the review.
+  expect(device.readRecord().recentLogs[0].elapsedMs).toBe(3500);
+});
+
+test('Good tapped twice during a slow write grades one item', async () => {
+  const device = await openReview(ITEMS);
+  await pressControl('Reveal');
+  device.adapters.storage.setWriteDelay(500);
+
+  await pressTwice(GOOD);
+  await advanceTime(2000);
+
+  expect(listGrades(device)).toEqual(['good']);
+  expect(screen.getByRole('button', {name: 'Coffee'})).toBeEnabled();
+});
+
+test('the second tap on Good does not reveal the next item', async () => {
+  await openReview(ITEMS);
+  await pressControl('Reveal');
+
+  await pressTwice(GOOD, 'Reveal');
+
+  expect(screen.getByText('What does it mean?')).toBeOnTheScreen();
+});
+
+test.each(['recognize', 'produce'])(
+  'Reveal tapped twice gives a %s item no grade',
+  async skill => {
+    const device = await openReview([{wordId: 'tea', skill}]);
+
+    await pressTwice('Reveal', GOOD);
+
+    expect(listGrades(device)).toEqual([]);
+  },
+);
+
+test('a playback failure shows the romanization and a retry button', async () => {
+  const {adapters} = await renderWithDueItems(ITEMS);
+  adapters.audioPlayer.setPlayError(new Error('decoder failed'));
+
+  await pressControl('Review');
+
+  expect(screen.getByText('shāy')).toBeOnTheScreen();
+  expect(
+    screen.getByRole('button', {name: 'Retry: Play the word'}),
+  ).toBeOnTheScreen();
+});
+
+test.each([
+  [0, 'to a man', 'izzayyak?'],
+  [1, 'to a woman', 'izzayyik?'],
+])('production after %i reps asks for "%s"', async (reps, person, answer) => {
+  await openReview([{wordId: 'how-are-you', skill: 'produce', reps}]);
+
+  await pressControl('Reveal');
+
+  expect(screen.getByText(person)).toBeOnTheScreen();
+  expect(screen.getByText(answer)).toBeOnTheScreen();
+});
+
+test('Reveal during a recording keeps the recording', async () => {
+  await openReview([{wordId: 'tea', skill: 'produce'}]);
+
+  await pressControls('Record', 'Reveal');
+
+  expect(screen.getByRole('button', {name: 'Your take'})).toBeOnTheScreen();
+});
