@@ -462,7 +462,8 @@ components:
         other properties survive.
       type: object
       x-go-type: json.RawMessage
-      required: [schemaVersion, lessonProgress, reviewItems, reviewLogs, settings]
+      required:
+        [schemaVersion, lessonProgress, reviewItems, reviewLogs, settings]
       additionalProperties: true
       properties:
         schemaVersion:
@@ -647,7 +648,16 @@ components:
       allOf:
         - $ref: '#/components/schemas/Utterance'
         - type: object
-          required: [id, lessonId, english, context, formalEquivalent, replyWordId, inflectedForms]
+          required:
+            [
+              id,
+              lessonId,
+              english,
+              context,
+              formalEquivalent,
+              replyWordId,
+              inflectedForms,
+            ]
           properties:
             id:
               type: string

@@ -46,3 +46,11 @@ func TestServeNamesAddressInUse(t *testing.T) {
 	assert.Contains(t, output, address+" is in use")
 	assert.Contains(t, output, "LISTEN_ADDRESS")
 }
+
+func TestServeRequiresWritableTemporaryDirectory(t *testing.T) {
+	t.Parallel()
+	environment := createEnvironment(t, "TMPDIR="+t.TempDir()+"/missing")
+	servertest.OpenMigratedStore(t, environment.Database)
+
+	assert.Contains(t, runFailingCommand(t, environment, "serve"), "set TMPDIR")
+}

@@ -30,6 +30,8 @@ const (
 	transferTimeout = 60 * time.Second
 	// queryTimeout is below the app's 10 s timeout, so that the app receives the 503.
 	queryTimeout = 8 * time.Second
+	// writeBufferBytes holds the headers and a typical audio clip, which then take one system call.
+	writeBufferBytes = 16 << 10
 )
 
 // Options holds the dependencies of the API. Every field is required.
@@ -55,6 +57,9 @@ func Serve(ctx context.Context, listener net.Listener, options Options) error {
 	ctx, cancel := context.WithCancel(ctx)
 	defer cancel()
 
+	if err := checkSpoolDirectory(); err != nil {
+		return err
+	}
 	contentDirectory, err := filepath.Abs(options.Config.ContentDirectory)
 	if err != nil {
 		return fmt.Errorf("resolve CONTENT_DIRECTORY: %w", err)
@@ -83,10 +88,11 @@ func Serve(ctx context.Context, listener net.Listener, options Options) error {
 
 func createApp(h *handlers) *fiber.App {
 	app := fiber.New(fiber.Config{
-		ErrorHandler: h.handleError,
-		ReadTimeout:  readTimeout,
-		WriteTimeout: transferTimeout,
-		IdleTimeout:  idleTimeout,
+		ErrorHandler:    h.handleError,
+		ReadTimeout:     readTimeout,
+		WriteTimeout:    transferTimeout,
+		IdleTimeout:     idleTimeout,
+		WriteBufferSize: writeBufferBytes,
 		// Handlers read bodies through copyBody, so nothing large is buffered before authentication.
 		StreamRequestBody:            true,
 		DisablePreParseMultipartForm: true,

@@ -2,8 +2,10 @@ package api
 
 import (
 	"errors"
+	"fmt"
 	"io"
 	"os"
+	"sync"
 )
 
 // spoolFile is a temporary file that holds a snapshot while a client sends or receives it.
@@ -19,7 +21,16 @@ func createSpoolFile(onClose func()) (*spoolFile, error) {
 		return nil, err
 	}
 	// Unlinking at once leaves no snapshot behind a killed process. Windows allows it only after Close.
-	return &spoolFile{File: file, isUnlinked: os.Remove(file.Name()) == nil, onClose: onClose}, nil
+	return &spoolFile{File: file, isUnlinked: os.Remove(file.Name()) == nil, onClose: sync.OnceFunc(onClose)}, nil
+}
+
+// checkSpoolDirectory fails at startup what would otherwise fail every backup.
+func checkSpoolDirectory() error {
+	file, err := createSpoolFile(func() {})
+	if err != nil {
+		return fmt.Errorf("backups need a writable temporary directory: set TMPDIR to one: %w", err)
+	}
+	return file.Close()
 }
 
 // rewind moves from the end of the written data to its start, and returns its size.
@@ -43,7 +54,7 @@ func (f *spoolFile) readAll() ([]byte, error) {
 	return data, err
 }
 
-// Close deletes the file. It must be called exactly once.
+// Close deletes the file.
 func (f *spoolFile) Close() error {
 	defer f.onClose()
 	err := f.File.Close()

@@ -63,7 +63,7 @@ func LoadDatabase(environment []string) (Database, error) {
 	return env.ParseAsWithOptions[Database](env.Options{Environment: env.ToMap(environment)})
 }
 
-// LoadServer reads a Server from "NAME=value" strings. The error names each invalid variable.
+// LoadServer reads a Server from "NAME=value" strings. The error lists each invalid setting.
 func LoadServer(environment []string) (Server, error) {
 	server, err := env.ParseAsWithOptions[Server](env.Options{Environment: env.ToMap(environment)})
 	if err != nil {
