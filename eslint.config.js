@@ -158,7 +158,7 @@ module.exports = defineConfig([
     languageOptions: {globals: globals.node},
   },
   {
-    files: ['dev/preview/**', 'e2e/**'],
+    files: ['dev/benchmark/app/**', 'dev/preview/**', 'e2e/**'],
     languageOptions: {globals: globals.browser},
   },
   {
@@ -166,7 +166,7 @@ module.exports = defineConfig([
     languageOptions: {globals: {...globals.node, ...globals.jest}},
   },
   {
-    files: ['e2e/**'],
+    files: ['dev/benchmark/app/**', 'e2e/**'],
     rules: {
       // Playwright fixtures name their callback `use` and may depend on `{}`.
       'no-empty-pattern': 'off',

@@ -21,6 +21,12 @@ export default defineConfig({
   },
   projects: [
     {name: 'e2e', testDir: 'e2e', testMatch: '*.spec.js'},
+    {
+      name: 'benchmark',
+      testDir: 'dev/benchmark/app',
+      testMatch: '*.bench.js',
+      timeout: 600_000,
+    },
     ...Object.entries(SCREENSHOT_VARIANTS).map(([name, options]) => ({
       name,
       testDir: 'e2e/screenshots',
