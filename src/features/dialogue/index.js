@@ -1,1 +1,3 @@
-export const dialogueScreens = [];
+import DialogueScreen from './DialogueScreen';
+
+export const dialogueScreens = [{name: 'Dialogue', component: DialogueScreen}];

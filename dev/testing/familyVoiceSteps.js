@@ -1,0 +1,35 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+
+import {pressControl} from './renderApp';
+
+/** From Family voices, names a voice and opens the lesson list. */
+export async function submitVoiceName(name) {
+  await pressControl('Add a voice');
+  fireEvent.changeText(screen.getByLabelText('Their name'), name);
+  await pressControl('Continue');
+}
+
+/** From Family voices, opens the first prompt of "Saying hello". */
+export async function startRecordingSession(name) {
+  await submitVoiceName(name);
+  await pressControl(/^Saying hello/);
+  await pressControl(/Start$/);
+}
+
+export async function recordPrompt(startLabel = /Record$/) {
+  await pressControl(startLabel);
+  await pressControl(/Stop$/);
+}
+
+/** From a prompt, skips `promptCount` prompts. */
+export async function skipPrompts(promptCount) {
+  for (let index = 0; index < promptCount; index += 1) {
+    await pressControl(/Skip$/);
+  }
+}
+
+/** Returns the recordings of the stored index. */
+export async function readRecordings({fileSystem}) {
+  const index = await fileSystem.readText('recordings/index.json');
+  return JSON.parse(index).recordings;
+}
