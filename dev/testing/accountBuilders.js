@@ -1,21 +1,12 @@
-import {createSnapshot} from '../../src/services/snapshot';
 import {createFakeApi, createFakeManifest} from '../fakeApi';
 import {createFakeTokenStore} from '../fakes';
-import {createRecord, createReviewLogs} from './recordBuilders';
+import {createTestSnapshot} from './recordBuilders';
 import {createTestDevice} from './testDevice';
 
 export const CREDENTIALS = {
   email: 'name@example.com',
   password: 'correct horse battery',
 };
-
-/** Builds a snapshot. It takes the options of `createRecord`, and `logCount`. */
-export function createTestSnapshot(manifest, {logCount = 0, ...options} = {}) {
-  return createSnapshot(
-    createRecord(manifest, options),
-    createReviewLogs(logCount),
-  );
-}
 
 /**
  * Creates a test device whose API has the account of `CREDENTIALS`. Other

@@ -2,6 +2,7 @@ import {createEmptyRecord} from '../../src/domain/learnerRecord';
 import {recordLessonCompletion} from '../../src/domain/lessonProgress';
 import {createInitialItem} from '../../src/domain/scheduler';
 import {formatDatetime, MINUTE_MS} from '../../src/domain/time';
+import {createSnapshot} from '../../src/services/snapshot';
 
 /** 09:00 local time on Wednesday 10 March 2027. */
 export const START_MS = new Date(2027, 2, 10, 9).getTime();
@@ -47,4 +48,12 @@ export function createRecord(
     record = recordLessonCompletion(record, lesson, timeMs);
   });
   return {...record, settings: {...record.settings, ...settings}, ...overrides};
+}
+
+/** Builds a snapshot. It takes the options of `createRecord`, and `logCount`. */
+export function createTestSnapshot(manifest, {logCount = 0, ...options} = {}) {
+  return createSnapshot(
+    createRecord(manifest, options),
+    createReviewLogs(logCount),
+  );
 }

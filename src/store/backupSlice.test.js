@@ -1,9 +1,11 @@
 import {
   createAccountDevice,
-  createTestSnapshot,
   CREDENTIALS,
 } from '../../dev/testing/accountBuilders';
-import {createReviewLogs} from '../../dev/testing/recordBuilders';
+import {
+  createReviewLogs,
+  createTestSnapshot,
+} from '../../dev/testing/recordBuilders';
 import {
   createTestDevice,
   flushTasks,

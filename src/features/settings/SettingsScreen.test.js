@@ -20,8 +20,8 @@ async function openSettings(options) {
 }
 
 async function returnToForeground({adapters}) {
-  await act(() => adapters.lifecycle.setForeground(false));
-  await act(() => adapters.lifecycle.setForeground(true));
+  await act(async () => adapters.lifecycle.setForeground(false));
+  await act(async () => adapters.lifecycle.setForeground(true));
   await advanceTime(0);
 }
 

@@ -1,11 +1,11 @@
 import {screen} from '@testing-library/react-native';
 
+import {CREDENTIALS} from '../../../../dev/testing/accountBuilders';
+import {renderAccountSettings} from '../../../../dev/testing/accountSteps';
 import {
   createTestSnapshot,
-  CREDENTIALS,
-} from '../../../../dev/testing/accountBuilders';
-import {renderAccountSettings} from '../../../../dev/testing/accountSteps';
-import {START_MS} from '../../../../dev/testing/recordBuilders';
+  START_MS,
+} from '../../../../dev/testing/recordBuilders';
 import {advanceTime, pressControl} from '../../../../dev/testing/renderApp';
 import {formatDatetime} from '../../../domain/time';
 

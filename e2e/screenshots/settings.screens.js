@@ -1,0 +1,31 @@
+import {expect, test} from '../support';
+import {fillFields, getRow} from '../support/accountSteps';
+import {getButton} from '../support/lessonSteps';
+
+test('Settings, About and the reset', async ({app, page, captureScreen}) => {
+  await app.open({
+    progress: {doneLessonCount: 1, settings: {speakerForm: 'woman'}},
+  });
+  await getButton(page, 'Settings').click();
+  await getRow(page, 'Daily reminder', 'switch').click();
+  await expect(page.getByLabel('Reminder time')).toBeVisible();
+  await captureScreen('settings');
+
+  await getButton(page, 'About Bolbol').click();
+  await captureScreen('about');
+  await getButton(page, 'Back').click();
+
+  await getButton(page, 'Reset all progress').click();
+  await fillFields(page, {'Type RESET to confirm': 'RESET'});
+  await captureScreen('reset-all-progress');
+});
+
+test('Settings without permissions', async ({app, page, captureScreen}) => {
+  await app.open({
+    microphone: 'denied',
+    progress: {settings: {reminderOn: true}},
+  });
+  await getButton(page, 'Settings').click();
+  await page.getByText('Notifications are off').scrollIntoViewIfNeeded();
+  await captureScreen('settings-permissions');
+});

@@ -1,0 +1,75 @@
+import {expect} from '@playwright/test';
+import {getButton} from './lessonSteps';
+
+/** Returns the row whose name starts with `title`; its subtitle follows. */
+export function getRow(page, title, role = 'button') {
+  return page.getByRole(role, {name: new RegExp(`^${title}`)});
+}
+
+/** @param {Record<string, string>} textsByLabel */
+export async function fillFields(page, textsByLabel) {
+  for (const [name, text] of Object.entries(textsByLabel)) {
+    await page.getByRole('textbox', {name, exact: true}).fill(text);
+  }
+}
+
+/** Submits the open Sign in screen. */
+export async function submitSignIn(page, {email, password}) {
+  await fillFields(page, {Email: email, Password: password});
+  await getButton(page, 'Sign in').click();
+}
+
+/** Goes from Home to Sign in. */
+export async function openSignIn(page) {
+  await getButton(page, 'Settings').click();
+  await getRow(page, 'Sign in').click();
+}
+
+/** Creates an account from Home, and returns to Home. */
+export async function createAccount(page, {email, password}) {
+  await openSignIn(page);
+  await getButton(page, 'Create an account').click();
+  await expect(getButton(page, 'Create account')).toBeVisible();
+  await fillFields(page, {Email: email, Password: password});
+  await getButton(page, 'Create account').click();
+  await waitForToast(page, 'Account created');
+}
+
+/** Backs up from Home, and returns to Home. */
+export async function backUpNow(page) {
+  await getButton(page, 'Settings').click();
+  await getRow(page, 'Back up now').click();
+  await waitForToast(page, 'Progress backed up');
+  await getButton(page, 'Back').click();
+}
+
+/** Waits until the toast has shown and gone, since it covers the header's buttons. */
+export async function waitForToast(page, title) {
+  await expect(page.getByText(title)).toBeVisible();
+  await expect(page.getByText(title)).toBeHidden();
+}
+
+/**
+ * Registers `credentials` through the API, and stores `snapshot` if given.
+ * Returns `readSnapshot`, which reads the account's stored snapshot.
+ */
+export async function seedAccount(request, {apiUrl}, credentials, snapshot) {
+  const registration = await request.post(`${apiUrl}/auth/register`, {
+    data: credentials,
+    failOnStatusCode: true,
+  });
+  const {token} = await registration.json();
+  const options = {
+    headers: {Authorization: `Bearer ${token}`},
+    failOnStatusCode: true,
+  };
+  if (snapshot) {
+    await request.put(`${apiUrl}/backup`, {...options, data: snapshot});
+  }
+  return {
+    async readSnapshot() {
+      const response = await request.get(`${apiUrl}/backup`, options);
+      return (await response.json()).snapshot;
+    },
+  };
+}
