@@ -1,1 +1,3 @@
-export const progressScreens = [];
+import ProgressScreen from './ProgressScreen';
+
+export const progressScreens = [{name: 'Progress', component: ProgressScreen}];

@@ -1,0 +1,76 @@
+import {expect, test} from './support';
+import {
+  expectCardNumber,
+  openFlashcards,
+  swipeCard,
+  tapCard,
+  trackPlaybackCount,
+} from './support/deckSteps';
+
+async function readLessonWords(backend, lessonIndex) {
+  const {lessons, words} = await backend.readManifest();
+  return lessons[lessonIndex].wordIds.map(wordId =>
+    words.find(word => word.id === wordId),
+  );
+}
+
+test('acceptance check 7: the Latest lesson deck holds only Lesson 2, and swiping through it changes no dueAt', async ({
+  app,
+  page,
+  backend,
+}) => {
+  const words = await readLessonWords(backend, 1);
+  await app.open({progress: {doneLessonCount: 2}});
+  const recordBefore = await app.readRecord();
+
+  await openFlashcards(page, 'Latest lesson');
+  for (const [index, word] of words.entries()) {
+    await expectCardNumber(page, index + 1, words.length);
+    await expect(page.getByText(word.romanized, {exact: true})).toBeVisible();
+    await swipeCard(page);
+  }
+
+  await expect(page.getByText('Deck complete!')).toBeVisible();
+  expect(await app.readRecord()).toEqual(recordBefore);
+});
+
+test('a tap on the card shows its meaning', async ({app, page, backend}) => {
+  const [word] = await readLessonWords(backend, 0);
+  await app.open({progress: {doneLessonCount: 1}});
+  await openFlashcards(page, 'Latest lesson');
+
+  await tapCard(page);
+
+  await expect(
+    page.getByRole('main').getByText(word.english, {exact: true}),
+  ).toBeVisible();
+});
+
+test('the play button plays the word and does not flip the card', async ({
+  app,
+  page,
+}) => {
+  await app.open({progress: {doneLessonCount: 1, settings: {autoplay: false}}});
+  await openFlashcards(page, 'Latest lesson');
+  const getPlaybackCount = await trackPlaybackCount(page);
+
+  await page.getByRole('button', {name: /^Play /}).click();
+
+  await expect.poll(getPlaybackCount).toBe(1);
+  await app.advanceClock(1000);
+  await expect(page.getByText('Tap to flip')).toBeVisible();
+});
+
+test('a swipe that starts on the play button moves to the next card', async ({
+  app,
+  page,
+  backend,
+}) => {
+  const words = await readLessonWords(backend, 0);
+  await app.open({progress: {doneLessonCount: 1}});
+  await openFlashcards(page, 'Latest lesson');
+
+  await swipeCard(page, {origin: page.getByRole('button', {name: /^Play /})});
+
+  await expectCardNumber(page, 2, words.length);
+});

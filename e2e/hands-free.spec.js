@@ -1,0 +1,26 @@
+import {expect, test} from './support';
+import {
+  expectCardNumber,
+  openHandsFree,
+  trackPlaybackCount,
+} from './support/deckSteps';
+
+test('offline, hands-free plays a word twice and moves on by itself', async ({
+  app,
+  page,
+  backend,
+}) => {
+  const {lessons} = await backend.readManifest();
+  await app.open({progress: {doneLessonCount: 1}});
+  await page.getByRole('button', {name: /^Course,/}).click();
+  await expect(page.getByText('Up next · downloaded')).toBeVisible();
+  await page.getByRole('button', {name: 'Back'}).click();
+  await app.goOffline();
+  const getPlaybackCount = await trackPlaybackCount(page);
+
+  await openHandsFree(page, 'Latest lesson');
+
+  await expectCardNumber(page, 2, lessons[0].wordIds.length);
+  await expect(page.getByText('Your turn')).toBeVisible();
+  expect(await getPlaybackCount()).toBe(3);
+});

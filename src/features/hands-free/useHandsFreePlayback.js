@@ -1,0 +1,84 @@
+import {useIsFocused} from '@react-navigation/native';
+import {useEffect} from 'react';
+
+import {GAP_DURATION_MS} from '../../domain/handsFree';
+import {useAdapters, useAppStore} from '../../store/AppContext';
+import {useAudioPlayback} from '../../store/useAudioPlayback';
+
+/**
+ * Runs the current step of a hands-free session and dispatches its outcome. It
+ * keeps the screen awake while the session runs.
+ *
+ * @param {object} options
+ * @param {import('../../domain/handsFree').HandsFreeState} options.state
+ * @param {(action: object) => void} options.dispatch
+ * @param {import('../../domain/audioClip').AudioClip} options.clip
+ * @param {number} options.repeatDurationMs
+ */
+export default function useHandsFreePlayback({
+  state,
+  dispatch,
+  clip,
+  repeatDurationMs,
+}) {
+  const {keepAwake} = useAdapters();
+  const {playClips, stopPlayback} = useAudioPlayback();
+  const isForeground = useAppStore(appState => appState.isForeground);
+  const isVisible = useIsFocused() && isForeground;
+  const {cardIndex, step, pauseReason} = state;
+  const isRunning = pauseReason === null && isVisible;
+  const silenceMs = {repeat: repeatDurationMs, gap: GAP_DURATION_MS}[step];
+
+  useEffect(() => {
+    if (!isVisible) {
+      dispatch({type: 'pause', reason: 'interrupted'});
+    }
+  }, [isVisible, dispatch]);
+
+  useEffect(() => {
+    if (!isRunning) {
+      return undefined;
+    }
+    keepAwake.activate();
+    return () => keepAwake.deactivate();
+  }, [isRunning, keepAwake]);
+
+  useEffect(() => {
+    if (!isRunning) {
+      return undefined;
+    }
+    if (silenceMs) {
+      const timer = setTimeout(dispatch, silenceMs, {type: 'completeStep'});
+      return () => clearTimeout(timer);
+    }
+    let isCancelled = false;
+    playClips([clip]).then(outcome => {
+      if (!isCancelled) {
+        dispatch(createOutcomeAction(outcome));
+      }
+    });
+    return () => {
+      isCancelled = true;
+      stopPlayback();
+    };
+    // Two consecutive cards can share a clip, so `cardIndex` also restarts the step.
+  }, [
+    isRunning,
+    cardIndex,
+    silenceMs,
+    clip,
+    dispatch,
+    playClips,
+    stopPlayback,
+  ]);
+}
+
+function createOutcomeAction(outcome) {
+  if (outcome === 'finished') {
+    return {type: 'completeStep'};
+  }
+  return {
+    type: 'pause',
+    reason: outcome === 'failed' ? 'failed' : 'interrupted',
+  };
+}
