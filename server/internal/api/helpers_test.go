@@ -18,6 +18,9 @@ const (
 	maxSnapshotBytes = 32 << 20
 )
 
+// largeSnapshot exceeds the socket buffers, so its transfer ends only if the peer reads it.
+var largeSnapshot = buildPaddedSnapshot(8 << 20)
+
 // startServerWithAccount returns a server, and the token of an account with email and password.
 func startServerWithAccount(t *testing.T) (*servertest.Server, string) {
 	t.Helper()

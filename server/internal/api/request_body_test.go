@@ -88,7 +88,7 @@ func TestClientThatSendsWholeBodyBeforeReadingReceivesRefusal(t *testing.T) {
 	t.Parallel()
 	server := servertest.StartServer(t)
 
-	upload := server.StartRequest(servertest.BuildUploadRequest("revoked", buildPaddedSnapshot(16<<20), ""), 0)
+	upload := server.StartRequest(servertest.BuildUploadRequest("revoked", largeSnapshot, ""), 0)
 
 	upload.ReadResponse().RequireError(t, http.StatusUnauthorized, model.ErrorCodeUnauthorized)
 }

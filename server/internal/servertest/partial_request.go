@@ -10,7 +10,9 @@ import (
 	"github.com/stretchr/testify/require"
 )
 
-// PartialRequest is a request of a slow client, which sends and reads only when the test says so.
+const maxHeaderBytes = 4096
+
+// PartialRequest is a request of a slow client, which reads the response only when the test says so.
 type PartialRequest struct {
 	Connection net.Conn
 	client     *Client
@@ -24,6 +26,7 @@ func (c *Client) StartRequest(request Request, unsentByteCount int) *PartialRequ
 	httpRequest, err := c.buildRequest(request)
 	require.NoError(c.t, err)
 	var message bytes.Buffer
+	message.Grow(len(request.Body) + maxHeaderBytes)
 	require.NoError(c.t, httpRequest.Write(&message))
 
 	connection, err := net.Dial("tcp", c.Address)
