@@ -9,15 +9,11 @@ const runFile = promisify(execFile);
 
 const BINARY_DIRECTORY = resolveRepositoryPath('.cache/bin');
 export const SERVER_BINARY = path.join(BINARY_DIRECTORY, 'server');
-const CONTENT_BINARY = path.join(BINARY_DIRECTORY, 'content');
+export const CONTENT_BINARY = path.join(BINARY_DIRECTORY, 'content');
 
 export const COURSE_DIRECTORY = resolveRepositoryPath('content');
 
-/** Real recordings come first, so a placeholder plays only where none exists. */
-const AUDIO_DIRECTORIES = [
-  resolveRepositoryPath('content/recordings'),
-  resolveRepositoryPath('dev/audio'),
-];
+export const PLACEHOLDER_DIRECTORY = resolveRepositoryPath('dev/audio');
 
 /** Compiles the server and content commands. Go skips what is up to date. */
 export async function buildGoCommands() {
@@ -41,12 +37,17 @@ export async function migrateDatabase(environment) {
 
 /** Publishes the course in `courseDirectory` to `contentDirectory`. */
 export async function publishCourse(courseDirectory, contentDirectory) {
+  // Real recordings come first, so a placeholder plays only where none exists.
+  const audioDirectories = [
+    path.join(courseDirectory, 'recordings'),
+    PLACEHOLDER_DIRECTORY,
+  ];
   await runFile(CONTENT_BINARY, [
     'publish',
     `--course-directory=${courseDirectory}`,
-    ...AUDIO_DIRECTORIES.filter(existsSync).map(
-      directory => `--audio-directory=${directory}`,
-    ),
+    ...audioDirectories
+      .filter(existsSync)
+      .map(directory => `--audio-directory=${directory}`),
     `--output-directory=${contentDirectory}`,
     // Switching to an older branch removes words from the development course.
     '--allow-removal',

@@ -2,6 +2,28 @@ import {expect} from '@playwright/test';
 import {START_MS, createRecord} from '../../dev/testing/recordBuilders';
 import {RECORD_KEY} from '../../src/services/recordRepository';
 
+/** Runs in the page. The player's element is outside the document, so this wraps `play`. */
+function trackPlayedUris() {
+  const {play} = HTMLMediaElement.prototype;
+  const recordUri = event => window.playedUris.push(event.target.src);
+  window.playedUris = [];
+  HTMLMediaElement.prototype.play = function playAndTrack() {
+    this.addEventListener('ended', recordUri);
+    return play.call(this);
+  };
+}
+
+/** Runs in the page. */
+function listPlayedPaths() {
+  const {fileSystem} = window.previewAdapters;
+  const paths = ['audio', 'recordings'].flatMap(directory =>
+    fileSystem.listFileNames(directory).map(name => `${directory}/${name}`),
+  );
+  return window.playedUris.map(uri =>
+    paths.find(path => fileSystem.getUri(path) === uri),
+  );
+}
+
 /** Creates the controls of the app's installation, storage, clock and connection. */
 export function createAppDriver({page, previewUrl, defaultBackend, fontScale}) {
   const context = page.context();
@@ -63,6 +85,7 @@ export function createAppDriver({page, previewUrl, defaultBackend, fontScale}) {
       backend = defaultBackend,
     } = {}) {
       appUrl = `${previewUrl}/?${new URLSearchParams({apiUrl: backend.apiUrl, fontScale})}`;
+      await page.addInitScript(trackPlayedUris);
       await page.clock.install({time: nowMs});
       await context.grantPermissions(
         microphone === 'granted' ? ['microphone'] : [],
@@ -110,6 +133,9 @@ export function createAppDriver({page, previewUrl, defaultBackend, fontScale}) {
         await page.evaluate(key => localStorage.getItem(key), RECORD_KEY),
       );
     },
+
+    /** Returns the files that have played to their end since the launch. */
+    listPlayedPaths: () => page.evaluate(listPlayedPaths),
 
     /** Moves the clock forward; each timer that falls due fires once. */
     advanceClock: durationMs => page.clock.fastForward(durationMs),

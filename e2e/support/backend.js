@@ -1,9 +1,12 @@
 import {mkdir, mkdtemp, readFile, readdir, writeFile} from 'node:fs/promises';
 import path from 'node:path';
 import {expect, test} from '@playwright/test';
+import {execa} from 'execa';
 import YAML from 'yaml';
 import {
+  CONTENT_BINARY,
   COURSE_DIRECTORY,
+  PLACEHOLDER_DIRECTORY,
   publishCourse,
 } from '../../dev/backend/goCommands.mjs';
 import {startBackend} from '../../dev/backend/index.mjs';
@@ -51,6 +54,22 @@ async function writeEditedCourse(editUnits) {
   return courseDirectory;
 }
 
+/** Imports the clip's placeholder, slowed down, as if a speaker had recorded it. */
+async function importRecording(courseDirectory, {clipId, speaker}) {
+  const placeholderPath = path.join(PLACEHOLDER_DIRECTORY, `${clipId}.mp3`);
+  const recordingPath = path.join(courseDirectory, 'recording.wav');
+  await execa`ffmpeg -i ${placeholderPath} -af atempo=0.8,volume=0.5,adelay=500,apad=pad_dur=0.5 ${recordingPath}`;
+  await execa(CONTENT_BINARY, [
+    'import-audio',
+    recordingPath,
+    `--clip=${clipId}`,
+    `--speaker=${speaker}`,
+    '--license=CC0',
+    `--course-directory=${courseDirectory}`,
+    `--audio-directory=${path.join(courseDirectory, 'recordings')}`,
+  ]);
+}
+
 /**
  * Starts a backend that accepts requests from `previewUrl`.
  *
@@ -91,12 +110,16 @@ export async function startEditableBackend(previewUrl, options) {
   return {
     ...backend,
 
-    /** @param {EditUnits} [editUnits] Defaults to the unchanged course. */
-    async publishCourse(editUnits = units => units) {
-      await publishCourse(
-        await writeEditedCourse(editUnits),
-        backend.contentDirectory,
-      );
+    /**
+     * @param {EditUnits} editUnits
+     * @param {{clipId: string, speaker: string}} [recording] A clip to record again.
+     */
+    async publishCourse(editUnits, recording) {
+      const courseDirectory = await writeEditedCourse(editUnits);
+      if (recording) {
+        await importRecording(courseDirectory, recording);
+      }
+      await publishCourse(courseDirectory, backend.contentDirectory);
     },
   };
 }
