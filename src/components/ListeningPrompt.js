@@ -36,7 +36,12 @@ export default function ListeningPrompt({utterance, compact}) {
   return (
     <Panel grow={false} style={compact ? styles.compactPanel : styles.panel}>
       <View style={[styles.question, compact && styles.row]}>
-        <AppText role="heading" variant="heading" centered style={styles.title}>
+        <AppText
+          role="heading"
+          variant="heading"
+          centered
+          maxFontSizeMultiplier={1.5}
+          style={styles.title}>
           {QUESTION}
         </AppText>
         <PlayButton
@@ -53,7 +58,7 @@ export default function ListeningPrompt({utterance, compact}) {
 
 const styles = StyleSheet.create({
   panel: {minHeight: 220},
-  compactPanel: {paddingVertical: spacing.md},
+  compactPanel: {paddingVertical: spacing.sm},
   question: {maxWidth: '100%', alignItems: 'center', gap: spacing.md},
   row: {flexDirection: 'row'},
   title: {flexShrink: 1},

@@ -7,6 +7,7 @@ import {useAdapters} from '../store/AppContext';
 import AnswerFeedback, {FEEDBACK_BY_OUTCOME} from './AnswerFeedback';
 import AnswerOption from './AnswerOption';
 import Button from './Button';
+import {useIsLargeText} from './FontScaleContext';
 import ListeningPrompt from './ListeningPrompt';
 import StepLayout from './StepLayout';
 import useIsShortScreen from './useIsShortScreen';
@@ -49,6 +50,7 @@ export default function ListeningQuestion({
 }) {
   const {haptics} = useAdapters();
   const isShortScreen = useIsShortScreen();
+  const isCompact = useIsLargeText() || isShortScreen;
   const [options] = useState(() =>
     createAnswerOptions(course, word, Math.random),
   );
@@ -85,17 +87,17 @@ export default function ListeningQuestion({
       phase={outcome ?? 'question'}
       footer={footer}
       footerTone={FEEDBACK_BY_OUTCOME[outcome]?.tone}>
-      <ListeningPrompt utterance={form.utterance} compact={isShortScreen} />
+      <ListeningPrompt utterance={form.utterance} compact={isCompact} />
       <View
         role="group"
         aria-label="Meanings"
-        style={isShortScreen ? styles.compactOptions : styles.options}>
+        style={isCompact ? styles.compactOptions : styles.options}>
         {options.map(option => (
           <AnswerOption
             key={option.id}
             label={option.english}
             status={getOptionStatus(option, word, answer)}
-            compact={isShortScreen}
+            compact={isCompact}
             onPress={() => pickOption(option)}
           />
         ))}

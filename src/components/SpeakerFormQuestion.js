@@ -1,17 +1,27 @@
+import {StyleSheet, View} from 'react-native';
+
+import {spacing} from '../config/theme';
 import {listWordForms} from '../domain/wordForms';
 import {useAppStore} from '../store/AppContext';
 import AppText from './AppText';
 import Button from './Button';
-import StateView from './StateView';
+import {formatPerson} from './formatText';
+import Mascot from './Mascot';
+import Panel from './Panel';
+import PlayButton from './PlayButton';
+import RomanizedText from './RomanizedText';
 import StepLayout from './StepLayout';
+import useAnnouncement from './useAnnouncement';
+import useIsShortScreen from './useIsShortScreen';
+
+const QUESTION = 'Which form is yours?';
 
 /** Stores the `speakerForm` setting, with the two forms of `word` as the example. */
 export default function SpeakerFormQuestion({word}) {
   const updateSettings = useAppStore(state => state.updateSettings);
+  const isShortScreen = useIsShortScreen();
   const forms = listWordForms(word);
-  const examples = forms
-    .map(({person, utterance}) => `a ${person} says ${utterance.romanized}`)
-    .join(' and ');
+  useAnnouncement(QUESTION);
 
   return (
     <StepLayout
@@ -22,14 +32,35 @@ export default function SpeakerFormQuestion({word}) {
           onPress={() => updateSettings({speakerForm: person})}
         />
       ))}>
-      <StateView
-        pose="listening"
-        title="Which form is yours?"
-        text={`Some words change with the speaker. For “${word.english}”, ${examples}.`}>
+      <Panel>
+        {!isShortScreen && <Mascot pose="listening" size={104} />}
+        <AppText role="heading" variant="title" centered>
+          {QUESTION}
+        </AppText>
+        <AppText centered>
+          Some words, like “{word.english}”, change with the speaker.
+        </AppText>
+        <View style={styles.examples}>
+          {forms.map(form => (
+            <View key={form.person} style={styles.example}>
+              <PlayButton utterance={form.utterance} size="small" />
+              <View style={styles.texts}>
+                <RomanizedText utterance={form.utterance} size="medium" />
+                <AppText variant="caption">{formatPerson(form)}</AppText>
+              </View>
+            </View>
+          ))}
+        </View>
         <AppText variant="caption" centered>
           You can change this in Settings.
         </AppText>
-      </StateView>
+      </Panel>
     </StepLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  examples: {maxWidth: '100%', gap: spacing.md},
+  example: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+  texts: {flexShrink: 1},
+});

@@ -8,6 +8,7 @@ import FamilyVoiceCredit from './FamilyVoiceCredit';
 import RomanizedText from './RomanizedText';
 import ScriptDetails from './ScriptDetails';
 import useAnnouncement from './useAnnouncement';
+import useIsShortScreen from './useIsShortScreen';
 
 /**
  * The revealed answer of a speaking question, which plays on mount.
@@ -18,12 +19,16 @@ import useAnnouncement from './useAnnouncement';
  */
 export default function SpokenAnswer({word, form: {utterance}, recording}) {
   const referenceClip = useReferenceClip(utterance);
+  const isShortScreen = useIsShortScreen();
   useAutoplay(referenceClip);
   useAnnouncement(`The answer is ${utterance.romanized}`);
 
   return (
     <>
-      <RomanizedText utterance={utterance} />
+      <RomanizedText
+        utterance={utterance}
+        size={isShortScreen ? 'large' : 'hero'}
+      />
       <ScriptDetails
         utterance={utterance}
         formalEquivalent={word.formalEquivalent}

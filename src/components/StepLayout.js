@@ -17,6 +17,7 @@ export default function StepLayout({phase, footer, footerTone, children}) {
   return (
     <TapGuard phase={phase} style={styles.fill}>
       <ScrollView
+        tabIndex={0}
         alwaysBounceVertical={false}
         style={styles.fill}
         contentContainerStyle={styles.content}>

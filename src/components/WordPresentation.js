@@ -48,7 +48,7 @@ export default function WordPresentation({
   return (
     <>
       <View style={styles.texts}>
-        <RomanizedText utterance={utterance} />
+        <RomanizedText role="heading" utterance={utterance} />
         <ScriptDetails
           utterance={utterance}
           formalEquivalent={word.formalEquivalent}

@@ -14,6 +14,7 @@ export default function ImitationPanel({word, form, children}) {
     <Panel style={!isShortScreen && styles.spacious}>
       <View style={styles.texts}>
         <RomanizedText
+          role="heading"
           utterance={form.utterance}
           size={isShortScreen ? 'large' : 'hero'}
         />

@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 
 import AppText from '../../components/AppText';
+import useIsShortScreen from '../../components/useIsShortScreen';
 import {spacing, useTheme} from '../../config/theme';
 
 const LABELS_BY_STEP_TYPE = {
@@ -13,11 +14,16 @@ const WORD_LABELS = [...new Set(Object.values(LABELS_BY_STEP_TYPE))];
 const RETRY_LABEL = 'One more try';
 
 /**
- * Shows which part of a word's practice is current. It is not a control.
+ * Shows which part of a word's practice is current. It is not a control, and a
+ * short screen gives its space to the step.
  * @param {{step: import('../../domain/lessonSteps').LessonStep}} props
  */
 export default function StepTabs({step}) {
   const {colors} = useTheme();
+  const isShortScreen = useIsShortScreen();
+  if (isShortScreen && !step.isRetry) {
+    return null;
+  }
   const labels = step.isRetry ? [RETRY_LABEL] : WORD_LABELS;
   const currentLabel = step.isRetry
     ? RETRY_LABEL
@@ -33,7 +39,6 @@ export default function StepTabs({step}) {
             aria-hidden={!isCurrent}
             style={[styles.tab, isCurrent && {borderColor: colors.selected}]}>
             <AppText
-              role={isCurrent ? 'heading' : undefined}
               variant="bodyStrong"
               color={isCurrent ? 'textStrong' : 'textMuted'}
               maxFontSizeMultiplier={1.4}>

@@ -46,7 +46,7 @@ export default function ReviewSummary({course, queue, grades, onReviewMore}) {
           text="bravo! That keeps your words fresh."
           stats={[
             {value: queue.length, label: 'reviewed'},
-            {value: queue.length - missedItems.length, label: 'remembered'},
+            {value: queue.length - missedItems.length, label: 'recalled'},
             {value: streakDays, label: 'day streak'},
           ]}
         />
