@@ -52,6 +52,7 @@ test('a denied microphone', async ({app, page, backend, captureScreen}) => {
   const unit = await openDoneUnit({app, backend}, 0, {microphone: 'denied'});
   await openDialogue(page, unit);
   await selectRole(page, unit.dialogue, 1);
+  await getButton(page, 'Record').click();
   await expect(page.getByText('Say it aloud, then reveal')).toBeVisible();
   await captureScreen('dialogue-microphone-denied');
 });

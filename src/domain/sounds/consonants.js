@@ -8,7 +8,7 @@ function createHeavySound(symbol, letter, example) {
     pattern: new RegExp(symbol),
     cue: `heavy ${letter}`,
     title: `A heavy ${letter}`,
-    tip: `Deep and hollow, as in “${example}”.`,
+    tip: `Deep, as in “${example}”.`,
     instructions: `Start from the ${letter} in “${example}”. ${HEAVY_INSTRUCTIONS}`,
   };
 }
@@ -21,7 +21,7 @@ export const THROAT_SOUNDS = [
     pattern: /3/,
     cue: 'tight throat',
     title: '3 is a letter',
-    tip: 'Say “ah” and squeeze your throat.',
+    tip: 'Say “ah” with a tight throat.',
     instructions:
       'Say “ah” as you would for a doctor, then tighten the very bottom of your throat and keep your voice going. Egyptians type it as 3 because that mirrors its Arabic letter.',
   },
@@ -31,7 +31,7 @@ export const THROAT_SOUNDS = [
     pattern: /ḥ/,
     cue: 'breathy h',
     title: 'A strong, breathy h',
-    tip: 'Breathe out as if to fog up glasses.',
+    tip: 'As if to fog up your glasses.',
     instructions:
       'Breathe out hard through a narrowed throat, as if to fog up your glasses. It is a loud, smooth whisper, with no scraping.',
   },
@@ -51,7 +51,7 @@ export const THROAT_SOUNDS = [
     pattern: /gh/,
     cue: 'French r',
     title: 'A gentle gargle',
-    tip: 'Like the r in French “Paris”.',
+    tip: 'The r in French “Paris”.',
     instructions:
       'Put your tongue where it goes for g, but leave a gap and let your voice buzz through, like a gentle gargle or the r in French “Paris”.',
   },
@@ -71,7 +71,7 @@ export const THROAT_SOUNDS = [
     pattern: /q/,
     cue: 'deep k',
     title: 'A very deep k',
-    tip: 'A k from far back, with no w after it.',
+    tip: 'From far back, with no w.',
     instructions:
       'Say k with the very back of your tongue, further back than in “caught”, and add no w. Cairo keeps it in only a few formal and religious words.',
   },
@@ -93,7 +93,7 @@ export const PLAIN_CONSONANTS = [
     pattern: /(?<![kgsz])h/,
     cue: 'ahead',
     title: 'An h you can hear',
-    tip: 'Breathe it out, even after a vowel.',
+    tip: 'Say it even after a vowel.',
     instructions:
       'It is the light h in “ahead”. Unlike in English, you also breathe it out at the end of a syllable, so “ah” is a short a and then a puff of air.',
   },
@@ -103,7 +103,7 @@ export const PLAIN_CONSONANTS = [
     pattern: /r/,
     cue: 'tapped',
     title: 'A tapped r',
-    tip: 'One flick of the tongue, as in Spanish.',
+    tip: 'One flick of the tongue.',
     instructions:
       'Flick the tip of your tongue once behind your top teeth, as in Spanish “pero” or the middle of an American “butter”. Say it at the end of a word too, and roll it when it is doubled.',
   },
@@ -133,7 +133,7 @@ export const PLAIN_CONSONANTS = [
     pattern: /zh/,
     cue: 'measure',
     title: 'The s in “measure”',
-    tip: 'A sh with your voice switched on.',
+    tip: 'A sh with your voice on.',
     instructions:
       'Say sh and add your voice, as in “measure”. It turns up in words borrowed from French and English.',
   },

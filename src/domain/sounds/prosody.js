@@ -16,7 +16,7 @@ export const PROSODY_MARKS = [
     pattern: null,
     cue: 'stress',
     title: 'Lean on the bold part',
-    tip: 'Say that syllable a little louder.',
+    tip: 'Say it a little louder.',
     instructions:
       'The syllable in bold blue is the strong one, like the middle of “banana”. Say it a little louder and higher, and keep the other syllables short but clear.',
   },

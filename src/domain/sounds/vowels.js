@@ -26,7 +26,7 @@ export const VOWELS = [
     pattern: /ā/,
     cue: 'maaan',
     title: 'A long a',
-    tip: 'The line means: hold it twice as long.',
+    tip: 'Hold it twice as long.',
     instructions:
       'Stretch the a in “man” to twice its length. Near a heavy letter, and often near r, it deepens to the a in “father”.',
   },
@@ -114,7 +114,7 @@ export const VOWELS = [
     pattern: /o/,
     cue: 'short “or”',
     title: 'A short o',
-    tip: 'Like “or”, cut short and with no r.',
+    tip: 'A quick “or”, with no r.',
     instructions:
       'Round your lips as for “or” and keep it short, with no r or w at the end.',
   },

@@ -43,7 +43,7 @@ export default function ReplyCard({line, reply, onLayout}) {
   }
 
   return (
-    <Panel grow={false} onLayout={onLayout} style={styles.card}>
+    <Panel onLayout={onLayout} style={styles.card}>
       {isRevealed ? (
         <>
           <RomanizedText utterance={line} size="large" />

@@ -6,6 +6,7 @@ import AppText from '../../components/AppText';
 import Screen from '../../components/Screen';
 import SessionHeader from '../../components/SessionHeader';
 import TapGuard from '../../components/TapGuard';
+import {spacing} from '../../config/theme';
 import {createCourseClip} from '../../domain/audioClip';
 import {buildDialogueTurns} from '../../domain/dialogue';
 import {useAppStore} from '../../store/AppContext';
@@ -96,5 +97,5 @@ export default function RolePlay({dialogue, roleIndex, onFinish, onClose}) {
 }
 
 const styles = StyleSheet.create({
-  situation: {marginTop: -12},
+  situation: {marginTop: -spacing.md},
 });

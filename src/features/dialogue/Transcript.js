@@ -1,5 +1,5 @@
 import {useEffect, useRef, useState} from 'react';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
 
 import AppText from '../../components/AppText';
@@ -56,7 +56,6 @@ export default function Transcript({dialogue, onSelectRole, onBack}) {
         <ScreenHeader
           title={dialogue.title}
           onBack={onBack}
-          trailing={<SpeedButton onChange={stopPlayback} />}
         />
       }
       footer={
@@ -70,10 +69,10 @@ export default function Transcript({dialogue, onSelectRole, onBack}) {
           <Button label="Take a role" onPress={openRoleDialog} />
         </ButtonRow>
       }>
-      <View>
+<View style={styles.introduction}><View style={styles.texts}>
         <AppText variant="bodyStrong">{dialogue.situation}</AppText>
         <AppText variant="caption">Tap a line to see its English.</AppText>
-      </View>
+</View><SpeedButton onChange={stopPlayback} /></View>
       {dialogue.lines.map(line => (
         <LineBubble
           key={line.id}
@@ -94,3 +93,8 @@ export default function Transcript({dialogue, onSelectRole, onBack}) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  introduction: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+  texts: {flex: 1},
+});

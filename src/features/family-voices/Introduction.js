@@ -4,6 +4,7 @@ import IconTile from '../../components/IconTile';
 import ListGroup from '../../components/ListGroup';
 import ListRow from '../../components/ListRow';
 import StateView from '../../components/StateView';
+import {spacing} from '../../config/theme';
 
 /** Explains family voices while there is none. */
 export default function Introduction() {
@@ -12,7 +13,7 @@ export default function Introduction() {
       <StateView
         pose="listening"
         icon="heart"
-        title="Learn from someone you love"
+        title="Hear a voice you love"
         style={styles.hero}
       />
       <ListGroup>
@@ -40,5 +41,5 @@ export default function Introduction() {
 }
 
 const styles = StyleSheet.create({
-  hero: {paddingVertical: 4},
+  hero: {paddingVertical: spacing.xs},
 });

@@ -4,6 +4,7 @@ import Card from '../../components/Card';
 import IconButton from '../../components/IconButton';
 import ListRow from '../../components/ListRow';
 import SpeakerButton from '../../components/SpeakerButton';
+import {spacing} from '../../config/theme';
 import {createRecordingClip} from '../../domain/audioClip';
 import {useAppStore} from '../../store/AppContext';
 import {
@@ -47,5 +48,5 @@ export default function RecordingRow({recording, onDelete}) {
 }
 
 const styles = StyleSheet.create({
-  card: {paddingVertical: 0, paddingHorizontal: 12},
+  card: {paddingVertical: 0, paddingHorizontal: spacing.md},
 });

@@ -5,6 +5,7 @@ import {formatCount} from '../../components/formatText';
 import IconTile from '../../components/IconTile';
 import ListGroup from '../../components/ListGroup';
 import ListRow from '../../components/ListRow';
+import StateView from '../../components/StateView';
 import {getAccentName} from '../../config/theme';
 
 /** @param {{voices: import('../../domain/familyVoices').FamilyVoice[]}} props */
@@ -12,10 +13,7 @@ export default function VoiceList({voices}) {
   const {navigate} = useNavigation();
   return (
     <>
-      <AppText>
-        These voices play in your lessons, reviews and flashcards. The course
-        voice is always one tap away.
-      </AppText>
+<StateView pose="listening" icon="heart" title="Your family’s voices" text="They play in lessons, reviews and flashcards. The course voice is always one tap away." />
       <ListGroup>
         {voices.map(({name, recordings}, index) => (
           <ListRow
