@@ -8,6 +8,7 @@ import RecordingComparison from '../../components/RecordingComparison';
 import RomanizedText from '../../components/RomanizedText';
 import ScriptDetails from '../../components/ScriptDetails';
 import useAnnouncement from '../../components/useAnnouncement';
+import useIsShortScreen from '../../components/useIsShortScreen';
 import {bubbleShape, spacing} from '../../config/theme';
 import ReferenceControls from './ReferenceControls';
 
@@ -20,6 +21,7 @@ import ReferenceControls from './ReferenceControls';
  */
 export default function ReplyCard({line, reply, onLayout}) {
   const {recorder, recording, isRevealed} = reply;
+  const isShortScreen = useIsShortScreen();
   useAnnouncement(isRevealed ? line.romanized : `Your turn: ${line.english}`);
 
   function renderControls() {
@@ -46,7 +48,11 @@ export default function ReplyCard({line, reply, onLayout}) {
     <Panel onLayout={onLayout} style={styles.card}>
       {isRevealed ? (
         <>
-          <RomanizedText utterance={line} size="large" />
+          <RomanizedText
+            utterance={line}
+            size={isShortScreen ? 'medium' : 'large'}
+            centered
+          />
           <ScriptDetails utterance={line} />
         </>
       ) : (

@@ -52,12 +52,7 @@ export default function Transcript({dialogue, onSelectRole, onBack}) {
   return (
     <Screen
       scrollRef={scrollRef}
-      header={
-        <ScreenHeader
-          title={dialogue.title}
-          onBack={onBack}
-        />
-      }
+      header={<ScreenHeader title={dialogue.title} onBack={onBack} />}
       footer={
         <ButtonRow minItemWidth={130}>
           <Button
@@ -69,10 +64,13 @@ export default function Transcript({dialogue, onSelectRole, onBack}) {
           <Button label="Take a role" onPress={openRoleDialog} />
         </ButtonRow>
       }>
-<View style={styles.introduction}><View style={styles.texts}>
-        <AppText variant="bodyStrong">{dialogue.situation}</AppText>
-        <AppText variant="caption">Tap a line to see its English.</AppText>
-</View><SpeedButton onChange={stopPlayback} /></View>
+      <View style={styles.introduction}>
+        <View style={styles.texts}>
+          <AppText variant="bodyStrong">{dialogue.situation}</AppText>
+          <AppText variant="caption">Tap a line to see its English.</AppText>
+        </View>
+        <SpeedButton onChange={stopPlayback} />
+      </View>
       {dialogue.lines.map(line => (
         <LineBubble
           key={line.id}

@@ -37,17 +37,21 @@ export default function HandOverStep({voiceName, onStart, onBack}) {
           onPress={onStart}
         />
       }>
-      <Panel>
+      <Panel style={isShortScreen && styles.compactPanel}>
         {!isShortScreen && <Mascot pose="listening" size={104} />}
         <BilingualLabel
           text={MESSAGES.greeting}
-          fontSize={isShortScreen ? 22 : 28}
+          fontSize={isShortScreen ? 20 : 28}
         />
         <Divider />
         {INSTRUCTIONS.map(({icon, fill, text}) => (
           <View key={icon} accessible style={styles.instruction}>
             <IconTile icon={icon} fill={fill} />
-            <BilingualLabel text={text} centered={false} />
+            <BilingualLabel
+              text={text}
+              centered={false}
+              fontSize={isShortScreen ? 18 : 22}
+            />
           </View>
         ))}
         <Divider />
@@ -58,6 +62,7 @@ export default function HandOverStep({voiceName, onStart, onBack}) {
 }
 
 const styles = StyleSheet.create({
+  compactPanel: {gap: spacing.sm, padding: spacing.md},
   instruction: {
     alignSelf: 'stretch',
     flexDirection: 'row-reverse',

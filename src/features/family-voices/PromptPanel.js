@@ -11,10 +11,11 @@ import BilingualLabel from './BilingualLabel';
 import {ARABIC_PERSON_LABELS} from './bilingualText';
 
 const MAX_SHORT_SCRIPT_LENGTH = 10;
+const SHORT_SCREEN_SCALE = 0.62;
 
 function getScriptFontSize(arabicScript, isShortScreen) {
   const fontSize = arabicScript.length > MAX_SHORT_SCRIPT_LENGTH ? 48 : 68;
-  return isShortScreen ? fontSize * 0.7 : fontSize;
+  return isShortScreen ? fontSize * SHORT_SCREEN_SCALE : fontSize;
 }
 
 /**
@@ -30,6 +31,7 @@ export default function PromptPanel({word, form, children}) {
       {dependsOn && (
         <Bubble fill="hintBackground" side="right" style={styles.person}>
           <BilingualLabel
+            fontSize={isShortScreen ? 18 : 22}
             text={{
               arabic: ARABIC_PERSON_LABELS[dependsOn][person],
               english: formatPerson(form),
@@ -55,7 +57,7 @@ export default function PromptPanel({word, form, children}) {
 }
 
 const styles = StyleSheet.create({
-  compactPanel: {gap: spacing.xs, padding: spacing.md},
+  compactPanel: {gap: 2, padding: spacing.sm},
   person: {paddingTop: 2, paddingBottom: spacing.sm},
   texts: {flexGrow: 1, alignSelf: 'stretch', justifyContent: 'center'},
 });

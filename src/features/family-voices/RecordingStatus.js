@@ -63,7 +63,11 @@ export default function RecordingStatus({recorder, recording}) {
         height={isShortScreen ? 20 : 44}
         style={styles.waveform}
       />
-      <BilingualLabel text={text} color={color} fontSize={20} />
+      <BilingualLabel
+        text={text}
+        color={color}
+        fontSize={isShortScreen ? 18 : 20}
+      />
     </View>
   );
 }

@@ -35,15 +35,19 @@ export default function SessionEnding({
           <Button label="Done" onPress={onDone} />
         </TapGuard>
       }>
-      <Panel>
+      <Panel style={isShortScreen && styles.compactPanel}>
         <View style={styles.hero}>
           {hasRecordings && <Confetti />}
           <Mascot
             pose={hasRecordings ? 'celebrating' : 'default'}
-            size={isShortScreen ? 96 : 156}
+            size={isShortScreen ? 72 : 156}
           />
         </View>
-        <BilingualLabel role="heading" text={MESSAGES.thanks} fontSize={40} />
+        <BilingualLabel
+          role="heading"
+          text={MESSAGES.thanks}
+          fontSize={isShortScreen ? 28 : 40}
+        />
         <BilingualLabel text={MESSAGES.returnPhone} />
         <Divider />
         <AppText centered>
@@ -58,5 +62,6 @@ export default function SessionEnding({
 
 const styles = StyleSheet.create({
   actions: {gap: spacing.md},
+  compactPanel: {gap: spacing.sm, padding: spacing.md},
   hero: {alignSelf: 'stretch', alignItems: 'center'},
 });

@@ -1,19 +1,28 @@
 import {useNavigation} from '@react-navigation/native';
+import {StyleSheet} from 'react-native';
 
 import AppText from '../../components/AppText';
 import {formatCount} from '../../components/formatText';
 import IconTile from '../../components/IconTile';
 import ListGroup from '../../components/ListGroup';
 import ListRow from '../../components/ListRow';
-import StateView from '../../components/StateView';
+import Mascot from '../../components/Mascot';
+import useIsShortScreen from '../../components/useIsShortScreen';
 import {getAccentName} from '../../config/theme';
 
 /** @param {{voices: import('../../domain/familyVoices').FamilyVoice[]}} props */
 export default function VoiceList({voices}) {
   const {navigate} = useNavigation();
+  const isShortScreen = useIsShortScreen();
   return (
     <>
-<StateView pose="listening" icon="heart" title="Your family’s voices" text="They play in lessons, reviews and flashcards. The course voice is always one tap away." />
+      {!isShortScreen && (
+        <Mascot pose="listening" size={132} style={styles.mascot} />
+      )}
+      <AppText centered>
+        These voices play in your lessons, reviews and flashcards. The course
+        voice is always one tap away.
+      </AppText>
       <ListGroup>
         {voices.map(({name, recordings}, index) => (
           <ListRow
@@ -37,3 +46,7 @@ export default function VoiceList({voices}) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  mascot: {alignSelf: 'center'},
+});
