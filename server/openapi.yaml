@@ -251,17 +251,13 @@ paths:
       operationId: getAudio
       tags: [content]
       summary: Get an audio clip. The content of a key never changes.
+      description: A Range header selects part of the file.
       parameters:
         - name: audioKey
           in: path
           required: true
           schema:
             $ref: '#/components/schemas/AudioKey'
-        - name: Range
-          in: header
-          description: One byte range.
-          schema:
-            type: string
       responses:
         '200':
           $ref: '#/components/responses/AudioClip'

@@ -12,7 +12,7 @@ import (
 
 var audioKeyPattern = regexp.MustCompile(`^[0-9a-f]{32}\.mp3$`)
 
-func (h *handlers) GetAudio(c fiber.Ctx, audioKey model.AudioKey, _ model.GetAudioParams) error {
+func (h *handlers) GetAudio(c fiber.Ctx, audioKey model.AudioKey) error {
 	if !audioKeyPattern.MatchString(audioKey) {
 		return apierror.New(model.ErrorCodeNotFound, "audioKey is invalid, expected 32 hexadecimal digits and .mp3")
 	}
