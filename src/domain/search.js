@@ -26,7 +26,8 @@ const OPTIONAL_ARABIC_ARTICLE = '(?:[وب]?ال|لل)?';
 /** Each extent is the source before and after a term: how much of a line the term must cover. */
 const WHOLE_LINE = ['^ ', ' $'];
 const WHOLE_WORDS = [' ', ' '];
-const PARTIAL_EXTENTS = [['^ ', ' '], WHOLE_WORDS, ['^ ', ''], [' ', '']];
+const WORD_START = [' ', ''];
+const PARTIAL_EXTENTS = [['^ ', ' '], WHOLE_WORDS, ['^ ', ''], WORD_START];
 
 /** Returns a matcher for each extent and term, in order of rank. */
 function createMatchers(terms, extents) {
@@ -53,6 +54,15 @@ function rankWords(words, matchers) {
     }
   }
   return wordsByRank.flat();
+}
+
+/** Every extent implies `WORD_START`, so one test for each term discards most words before ranking. */
+function listCandidates(words, terms) {
+  const matchers = createMatchers(terms, [WORD_START]);
+  return words.filter(word => {
+    const keys = getSearchKeys(word);
+    return matchers.some(({key, pattern}) => pattern.test(keys[key]));
+  });
 }
 
 /** Spaces and the article are optional, since writers differ in both. */
@@ -85,15 +95,14 @@ function searchLatinScript(words, query) {
   ].map(buildPattern => ({key: 'romanized', source: buildPattern(query)}));
   const formalSpelling = {...spelling, key: 'formal'};
   const formalSounds = {...sounds, key: 'formal'};
+  const terms = [spelling, english, sounds, formalSpelling, formalSounds];
+  const candidates = listCandidates(words, terms);
 
   // "no" is an English word of the course, so it is not also read as the start of nūr.
   const isEnglishWord =
-    rankWords(words, createMatchers([english], [WHOLE_WORDS])).length > 0;
-  const matches = rankWords(words, [
-    ...createMatchers(
-      [spelling, english, sounds, formalSpelling, formalSounds],
-      [WHOLE_LINE],
-    ),
+    rankWords(candidates, createMatchers([english], [WHOLE_WORDS])).length > 0;
+  const matches = rankWords(candidates, [
+    ...createMatchers(terms, [WHOLE_LINE]),
     ...createMatchers(
       isEnglishWord ? [spelling, english] : [spelling, english, sounds],
       PARTIAL_EXTENTS,
@@ -104,7 +113,8 @@ function searchLatinScript(words, query) {
   }
 
   // Beside a closer match, these would be unrelated words.
-  const weakMatches = rankWords(words, [
+  const weakCandidates = listCandidates(words, [approximation, formalSpelling]);
+  const weakMatches = rankWords(weakCandidates, [
     ...createMatchers([approximation], [WHOLE_LINE, WHOLE_WORDS]),
     ...createMatchers([formalSpelling], PARTIAL_EXTENTS),
   ]);
