@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 
 import {useTheme} from '../config/theme';
@@ -9,7 +10,7 @@ import {useTheme} from '../config/theme';
  * @param {number} [props.size]
  * @param {import('../config/theme').ColorName} [props.color]
  */
-export default function Icon({name, size = 24, color = 'text', style}) {
+function Icon({name, size = 24, color = 'text', style}) {
   const {colors} = useTheme();
   return (
     <MaterialCommunityIcons
@@ -21,3 +22,5 @@ export default function Icon({name, size = 24, color = 'text', style}) {
     />
   );
 }
+
+export default memo(Icon);
