@@ -17,6 +17,8 @@ test('phrasebook situations', async ({app, page, captureScreen}) => {
   await page.getByRole('button', {name: 'Back'}).click();
   await page.getByRole('button', {name: 'Occasions and set replies'}).click();
   await captureScreen('phrasebook-situation');
+  await page.getByRole('button', {name: 'Back'}).click();
+  await searchFor(page, 'happy returns');
   await openWordDetail(page, 'kulli sana winta ṭayyib');
   await captureScreen('word-detail-not-learned');
   await page.getByRole('button', {name: 'Show in Arabic script'}).click();

@@ -33,7 +33,7 @@ export default function NoResultsCard({title, text, children}) {
 }
 
 const styles = StyleSheet.create({
-  card: {gap: spacing.md, marginTop: 2},
+  card: {gap: spacing.md},
   message: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
   texts: {flex: 1, gap: 2},
 });

@@ -1,4 +1,4 @@
-import {useEffect, useMemo, useRef} from 'react';
+import {useMemo} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {radii, spacing, useTheme} from '../config/theme';
 import SectionLabel from './SectionLabel';
@@ -10,7 +10,7 @@ const INITIAL_ROW_COUNT = 10;
 const BATCH_ROW_COUNT = 2;
 const BATCH_INTERVAL_MS = 16;
 /** The height of the mounted rows, in viewports. */
-const WINDOW_SIZE = 3;
+const WINDOW_SIZE = 5;
 
 /** Each row draws its own slice of the card, so a long section is virtualized too. */
 function flattenSections(sections) {
@@ -28,29 +28,16 @@ function flattenSections(sections) {
  * in `<Screen body="list">`. Other props go to FlatList.
  * @param {object} props
  * @param {import('../domain/wordSections').WordSection[]} props.sections Memoized.
- * @param {string} [props.scrollResetKey] A change scrolls the list to the top.
  * @param {(word: import('../domain/types').Word) => React.ReactNode} props.renderWord
  */
-export default function WordSectionList({
-  sections,
-  scrollResetKey,
-  renderWord,
-  ...listProps
-}) {
-  const listRef = useRef(null);
+export default function WordSectionList({sections, renderWord, ...listProps}) {
   const contentStyle = useListContentStyle();
   const rows = useMemo(() => flattenSections(sections), [sections]);
 
-  useEffect(() => {
-    listRef.current.scrollToOffset({offset: 0, animated: false});
-  }, [scrollResetKey]);
-
   return (
     <FlatList
-      ref={listRef}
       data={rows}
-      // Index keys let new search results reuse the mounted rows.
-      keyExtractor={(_, index) => String(index)}
+      keyExtractor={row => row.word.id}
       renderItem={({item}) => (
         <CardSlice sectionTitle={item.sectionTitle} isLast={item.isLast}>
           {renderWord(item.word)}

@@ -3,8 +3,8 @@ import NoResultsCard from '../../components/NoResultsCard';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
 import SearchField from '../../components/SearchField';
+import SearchResults from '../../components/SearchResults';
 import useWordSearch from '../../components/useWordSearch';
-import WordSectionList from '../../components/WordSectionList';
 import {isFormalMatch} from '../../domain/formalMatch';
 import {useAppStore} from '../../store/AppContext';
 import PhraseRow from './PhraseRow';
@@ -13,7 +13,7 @@ import SituationMenu from './SituationMenu';
 /** Route params: an optional `{query}` to start with. */
 export default function PhrasebookScreen({navigation, route}) {
   const words = useAppStore(state => state.course.words);
-  const {query, resultSections, fieldProps} = useWordSearch(
+  const {query, matches, fieldProps} = useWordSearch(
     words,
     route.params?.query,
   );
@@ -27,16 +27,16 @@ export default function PhrasebookScreen({navigation, route}) {
           <SearchField placeholder="Search every phrase" {...fieldProps} />
         </>
       }>
-      {resultSections === null ? (
+      {query === '' ? (
         <SituationMenu />
       ) : (
-        <WordSectionList
-          sections={resultSections}
-          scrollResetKey={query}
+        <SearchResults
+          query={query}
+          words={matches}
           renderWord={word => (
             <PhraseRow word={word} showsFormal={isFormalMatch(word, query)} />
           )}
-          ListEmptyComponent={
+          emptyView={
             <NoResultsCard
               title="No phrase found"
               text="Try one word: in English, in Arabic script, or spelled the way it sounds.">

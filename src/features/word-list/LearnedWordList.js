@@ -5,6 +5,7 @@ import {formatCount} from '../../components/formatText';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
 import SearchField from '../../components/SearchField';
+import SearchResults from '../../components/SearchResults';
 import useWordSearch from '../../components/useWordSearch';
 import WordRow from '../../components/WordRow';
 import WordSectionList from '../../components/WordSectionList';
@@ -48,7 +49,24 @@ export default function LearnedWordList({sections}) {
     () => listSectionWords(filteredSections),
     [filteredSections],
   );
-  const {query, resultSections, fieldProps} = useWordSearch(words);
+  const {query, matches, fieldProps} = useWordSearch(words);
+  const emptyView = (
+    <NoMatchView
+      query={query}
+      strength={strength}
+      onClearFilter={() => setStrength(null)}
+    />
+  );
+
+  function renderWord(word) {
+    return (
+      <LearnedWordRow
+        word={word}
+        strength={strengths.get(word.id)}
+        showsFormal={isFormalMatch(word, query)}
+      />
+    );
+  }
 
   return (
     <Screen
@@ -68,29 +86,24 @@ export default function LearnedWordList({sections}) {
             placeholder="Search Egyptian or English"
             {...fieldProps}
           />
+          <StrengthFilter value={strength} onChange={setStrength} />
         </>
       }>
-      <WordSectionList
-        sections={resultSections ?? filteredSections}
-        scrollResetKey={query}
-        renderWord={word => (
-          <LearnedWordRow
-            word={word}
-            strength={strengths.get(word.id)}
-            showsFormal={isFormalMatch(word, query)}
-          />
-        )}
-        ListHeaderComponent={
-          <StrengthFilter value={strength} onChange={setStrength} />
-        }
-        ListEmptyComponent={
-          <NoMatchView
-            query={query}
-            strength={strength}
-            onClearFilter={() => setStrength(null)}
-          />
-        }
-      />
+      {query === '' ? (
+        <WordSectionList
+          key={strength}
+          sections={filteredSections}
+          renderWord={renderWord}
+          ListEmptyComponent={emptyView}
+        />
+      ) : (
+        <SearchResults
+          query={query}
+          words={matches}
+          renderWord={renderWord}
+          emptyView={emptyView}
+        />
+      )}
     </Screen>
   );
 }

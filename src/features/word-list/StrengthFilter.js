@@ -1,8 +1,6 @@
 import {memo} from 'react';
-import {StyleSheet} from 'react-native';
 import ChipGroup from '../../components/ChipGroup';
 import useIsNarrowLayout from '../../components/useIsNarrowLayout';
-import {spacing} from '../../config/theme';
 
 /** In a narrower window, regular chips would wrap. */
 const MINIMUM_REGULAR_WIDTH = 375;
@@ -27,13 +25,8 @@ function StrengthFilter({value, onChange}) {
       options={OPTIONS}
       value={value}
       onChange={onChange}
-      style={styles.filter}
     />
   );
 }
 
 export default memo(StrengthFilter);
-
-const styles = StyleSheet.create({
-  filter: {paddingTop: 2, paddingBottom: spacing.md},
-});

@@ -1,0 +1,81 @@
+import {Fragment, useDeferredValue, useEffect, useRef, useState} from 'react';
+import {ScrollView, StyleSheet} from 'react-native';
+import {spacing} from '../config/theme';
+import Button from './Button';
+import Card from './Card';
+import Divider from './Divider';
+import {formatCount} from './formatText';
+import SectionLabel from './SectionLabel';
+import useListContentStyle from './useListContentStyle';
+
+/** The rows that fit above the keyboard. The others follow in a later render. */
+const IMMEDIATE_ROW_COUNT = 5;
+const PAGE_ROW_COUNT = 20;
+
+/**
+ * Ranked search results, a page at a time. It belongs in `<Screen body="list">`.
+ * It is not virtualized: a FlatList keeps row offsets that each keystroke invalidates.
+ * @param {object} props
+ * @param {string} props.query
+ * @param {import('../domain/types').Word[]} props.words
+ * @param {(word: import('../domain/types').Word) => React.ReactNode} props.renderWord
+ * @param {React.ReactNode} props.emptyView Shown when `words` is empty.
+ */
+export default function SearchResults({query, words, renderWord, emptyView}) {
+  const scrollRef = useRef(null);
+  const contentStyle = useListContentStyle();
+  const [page, setPage] = useState({query, rowCount: PAGE_ROW_COUNT});
+  const rowCount = page.query === query ? page.rowCount : PAGE_ROW_COUNT;
+
+  useEffect(() => {
+    scrollRef.current.scrollTo({y: 0, animated: false});
+  }, [query]);
+
+  // Index keys let the next results reuse the mounted rows.
+  const rows = words.slice(0, rowCount).map((word, index) => (
+    <Fragment key={index}>
+      {index > 0 && <Divider />}
+      {renderWord(word)}
+    </Fragment>
+  ));
+
+  return (
+    <ScrollView
+      ref={scrollRef}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[contentStyle, styles.content]}>
+      {words.length === 0 ? (
+        emptyView
+      ) : (
+        <>
+          <SectionLabel>{formatCount(words.length, 'result')}</SectionLabel>
+          <Card style={styles.card}>
+            {rows.slice(0, IMMEDIATE_ROW_COUNT)}
+            {rows.length > IMMEDIATE_ROW_COUNT && (
+              <Deferred>{rows.slice(IMMEDIATE_ROW_COUNT)}</Deferred>
+            )}
+          </Card>
+        </>
+      )}
+      {words.length > rowCount && (
+        <Button
+          compact
+          kind="text"
+          label="More results"
+          onPress={() => setPage({query, rowCount: rowCount + PAGE_ROW_COUNT})}
+        />
+      )}
+    </ScrollView>
+  );
+}
+
+/** Mounts and updates its children in an interruptible background render. */
+function Deferred({children}) {
+  return useDeferredValue(children, null);
+}
+
+const styles = StyleSheet.create({
+  content: {gap: spacing.md, paddingTop: 2},
+  card: {paddingVertical: 0},
+});
