@@ -48,6 +48,13 @@ export function listPrefetchUtterances(course, lessonProgress) {
   ];
 }
 
+/** A starred word can belong to a locked lesson. */
+export function listStarredUtterances(course, starredWordIds) {
+  return listWordUtterances(
+    course.words.filter(word => starredWordIds.includes(word.id)),
+  );
+}
+
 /**
  * Returns the utterances of `newCourse` that must be cached before it replaces
  * `oldCourse`, so that whatever played offline still does.

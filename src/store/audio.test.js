@@ -54,6 +54,16 @@ test('a cached clip plays offline after the app directory has moved', async () =
   expect(await playWord(getState, 'hello')).toBe('finished');
 });
 
+test('a starred word of a locked lesson plays offline', async () => {
+  const device = createTestDevice();
+  const getState = await launchStore(device);
+  await getState().toggleStar('money');
+  await flushTasks();
+  device.setOffline(true);
+
+  expect(await playWord(getState, 'money')).toBe('finished');
+});
+
 test('a cached file that the system deleted is fetched again', async () => {
   const device = createTestDevice();
   const getState = await launchStore(device);

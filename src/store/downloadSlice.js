@@ -1,6 +1,7 @@
 import {
   listCourseUtterances,
   listPrefetchUtterances,
+  listStarredUtterances,
 } from '../domain/courseAudio';
 import {logBackgroundError} from './logBackgroundError';
 
@@ -32,13 +33,14 @@ export function createDownloadSlice({set, get, services}) {
       }
     },
 
-    /** Caches the next lesson and everything learned. It never rejects. */
+    /** Caches the next lesson and everything learned or starred. It never rejects. */
     async prefetchAudio() {
       const {course, record, downloadAudio} = get();
       if (course) {
-        await downloadAudio(
-          listPrefetchUtterances(course, record.lessonProgress),
-        ).catch(logBackgroundError);
+        await downloadAudio([
+          ...listPrefetchUtterances(course, record.lessonProgress),
+          ...listStarredUtterances(course, record.starredWordIds),
+        ]).catch(logBackgroundError);
       }
     },
 

@@ -82,8 +82,9 @@ export function createLearningSlice({get}) {
       get().rescheduleReminders();
     },
 
-    toggleStar(wordId) {
-      return get().updateRecord(record => toggleStarredWord(record, wordId));
+    async toggleStar(wordId) {
+      await get().updateRecord(record => toggleStarredWord(record, wordId));
+      get().prefetchAudio();
     },
   };
 }
