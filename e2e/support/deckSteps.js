@@ -24,22 +24,22 @@ export async function selectDeck(page, deckTitle) {
   await page.getByRole('button', {name: `${deckTitle},`}).click();
 }
 
-/**
- * Drags the card to the left, or by `distance`, with the mouse.
- *
- * @param {import('@playwright/test').Page} page
- * @param {{distance?: number, origin?: import('@playwright/test').Locator}} [options]
- *   The drag starts at the center of `origin`.
- */
+/** Swipes the card to the left with the mouse, from the center of `origin`. */
 export async function swipeCard(
   page,
-  {distance = -SWIPE_DISTANCE, origin = page.getByTestId('flashcard')} = {},
+  {origin = page.getByTestId('flashcard')} = {},
 ) {
-  const {x, y, width, height} = await origin.boundingBox();
+  await dragLeft(page, await origin.boundingBox());
+}
+
+/** Drags from the center of a bounding box, without any locator query. */
+export async function dragLeft(page, {x, y, width, height}) {
   const [startX, startY] = [x + width / 2, y + height / 2];
   await page.mouse.move(startX, startY);
   await page.mouse.down();
-  await page.mouse.move(startX + distance, startY, {steps: SWIPE_STEP_COUNT});
+  await page.mouse.move(startX - SWIPE_DISTANCE, startY, {
+    steps: SWIPE_STEP_COUNT,
+  });
   await page.mouse.up();
 }
 
