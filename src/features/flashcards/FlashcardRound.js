@@ -1,9 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
-import {useState} from 'react';
+import {startTransition, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import Button from '../../components/Button';
-import {useIsLargeText} from '../../components/FontScaleContext';
 import {formatCount} from '../../components/formatText';
 import Screen from '../../components/Screen';
 import SessionHeader from '../../components/SessionHeader';
@@ -30,7 +29,6 @@ export default function FlashcardRound({
   onSwitchDirection,
 }) {
   const navigation = useNavigation();
-  const isLargeText = useIsLargeText();
   const [cardIndex, setCardIndex] = useState(0);
   // An index, so that a late tap event cannot flip the following card.
   const [flippedIndex, setFlippedIndex] = useState(null);
@@ -43,6 +41,11 @@ export default function FlashcardRound({
   function moveBy(offset) {
     setCardIndex(cardIndex + offset);
     setFlippedIndex(null);
+  }
+
+  /** A transition renders the next card in slices, between frames. */
+  function handleSwipe(offset) {
+    startTransition(() => moveBy(offset));
   }
 
   if (cardIndex === cards.length) {
@@ -91,7 +94,7 @@ export default function FlashcardRound({
           />
         </View>
       }>
-      <DeckHeading title={title} skill={isLargeText ? undefined : skill} />
+      <DeckHeading title={title} skill={skill} />
       <CardStack remainingCount={cards.length - cardIndex - 1}>
         <Flashcard
           key={cardIndex}
@@ -100,7 +103,7 @@ export default function FlashcardRound({
           isFlipped={isFlipped}
           hasPrevious={cardIndex > 0}
           onFlip={flipCard}
-          onSwipe={moveBy}
+          onSwipe={handleSwipe}
         />
       </CardStack>
     </Screen>
