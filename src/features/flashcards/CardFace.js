@@ -60,6 +60,7 @@ function RecognitionFace({word, form, isBack}) {
 function ProductionFace({word, form, isBack}) {
   const {utterance} = form;
   const prompt = formatPrompt(word, form);
+  const isShortScreen = useIsShortScreen();
   useAnnouncement(isBack ? utterance.romanized : prompt);
   if (!isBack) {
     return (
@@ -79,7 +80,10 @@ function ProductionFace({word, form, isBack}) {
           {prompt}
         </AppText>
         <Divider style={styles.divider} />
-        <RomanizedText utterance={utterance} />
+        <RomanizedText
+          utterance={utterance}
+          size={isShortScreen ? 'large' : 'hero'}
+        />
         <ScriptDetails
           utterance={utterance}
           formalEquivalent={word.formalEquivalent}

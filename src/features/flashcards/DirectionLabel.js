@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 
 import AppText from '../../components/AppText';
+import {useFontScale} from '../../components/FontScaleContext';
 import Icon from '../../components/Icon';
 import {DIRECTIONS} from './directions';
 
@@ -13,12 +14,13 @@ import {DIRECTIONS} from './directions';
  */
 export default function DirectionLabel({skill, variant, color}) {
   const {frontName, backName} = DIRECTIONS[skill];
+  const fontScale = useFontScale();
   return (
     <View style={styles.row}>
       <AppText variant={variant} color={color}>
         {frontName}
       </AppText>
-      <Icon name="arrow-right" size={14} color={color} />
+      <Icon name="arrow-right" size={14 * fontScale} color={color} />
       <AppText variant={variant} color={color}>
         {backName}
       </AppText>

@@ -6,6 +6,7 @@ import Card from '../../components/Card';
 import Icon from '../../components/Icon';
 import IconTile from '../../components/IconTile';
 import {SKILL_APPEARANCES} from '../../components/skillAppearances';
+import useIsShortScreen from '../../components/useIsShortScreen';
 import {spacing, useTheme} from '../../config/theme';
 import {SKILLS} from '../../domain/scheduler';
 import DirectionLabel from './DirectionLabel';
@@ -35,6 +36,7 @@ export default function DirectionPicker({value, onChange}) {
 
 function DirectionOption({skill, isSelected, onPress}) {
   const {colors} = useTheme();
+  const isShortScreen = useIsShortScreen();
   const {icon, color} = SKILL_APPEARANCES[skill];
   const {caption} = DIRECTIONS[skill];
   const borderColor = isSelected ? colors.selected : colors.surface;
@@ -54,7 +56,7 @@ function DirectionOption({skill, isSelected, onPress}) {
         />
       </View>
       <DirectionLabel skill={skill} variant="bodyStrong" color="textStrong" />
-      <AppText variant="caption">{caption}</AppText>
+      {!isShortScreen && <AppText variant="caption">{caption}</AppText>}
     </Card>
   );
 }

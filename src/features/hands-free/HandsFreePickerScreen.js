@@ -3,22 +3,24 @@ import {StyleSheet, View} from 'react-native';
 
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
-import {useIsLargeText} from '../../components/FontScaleContext';
 import Mascot from '../../components/Mascot';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
+import useIsNarrowLayout from '../../components/useIsNarrowLayout';
 import {spacing} from '../../config/theme';
 import {DeckList, ShuffleSwitch} from '../flashcards';
 
+const MASCOT_MINIMUM_WIDTH = 340;
+
 export default function HandsFreePickerScreen({navigation}) {
   const [isShuffled, setIsShuffled] = useState(false);
-  const isLargeText = useIsLargeText();
+  const hasMascot = !useIsNarrowLayout(MASCOT_MINIMUM_WIDTH);
 
   return (
     <Screen
       header={<ScreenHeader title="Hands-free" onBack={navigation.goBack} />}>
       <Card style={styles.introduction}>
-        {!isLargeText && <Mascot pose="listening" size={88} />}
+        {hasMascot && <Mascot pose="listening" size={88} />}
         <View style={styles.texts}>
           <AppText variant="subheading">Listen and repeat</AppText>
           <AppText variant="caption">

@@ -10,6 +10,7 @@ import Screen from '../../components/Screen';
 import ScriptDetails from '../../components/ScriptDetails';
 import SessionHeader from '../../components/SessionHeader';
 import SpeedButton from '../../components/SpeedButton';
+import useIsShortScreen from '../../components/useIsShortScreen';
 import {spacing} from '../../config/theme';
 import {computeRepeatDurationMs} from '../../domain/handsFree';
 import {useAppStore} from '../../store/AppContext';
@@ -28,6 +29,7 @@ import useHandsFreePlayback from './useHandsFreePlayback';
  */
 export default function HandsFreePlayer({title, cards, state, dispatch}) {
   const navigation = useNavigation();
+  const isShortScreen = useIsShortScreen();
   const playbackRate = useAppStore(({record}) => record.settings.playbackRate);
   const {word, form} = cards[state.cardIndex];
   const {utterance} = form;
@@ -53,7 +55,10 @@ export default function HandsFreePlayer({title, cards, state, dispatch}) {
       <Panel style={styles.panel}>
         <StepIndicator state={state} repeatDurationMs={repeatDurationMs} />
         <View style={styles.texts}>
-          <RomanizedText utterance={utterance} />
+          <RomanizedText
+            utterance={utterance}
+            size={isShortScreen ? 'large' : 'hero'}
+          />
           <ScriptDetails utterance={utterance} />
           <AppText variant="lead" centered>
             {formatPrompt(word, form)}

@@ -66,7 +66,8 @@ function DayCell({date, isActive, currentDate}) {
   const inactiveColor =
     date > currentDate ? colors.surface : colors.surfaceMuted;
   const backgroundColor = isActive ? colors.selected : inactiveColor;
-  const borderColor = date === currentDate ? colors.link : backgroundColor;
+  const borderColor =
+    date === currentDate ? colors.textStrong : backgroundColor;
   return (
     <View style={[styles.day, {backgroundColor, borderColor}]}>
       <AppText

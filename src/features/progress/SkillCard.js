@@ -5,8 +5,12 @@ import Card from '../../components/Card';
 import Icon from '../../components/Icon';
 import IconTile from '../../components/IconTile';
 import {SKILL_APPEARANCES} from '../../components/skillAppearances';
+import useIsNarrowLayout from '../../components/useIsNarrowLayout';
 import {radii, spacing, useTheme} from '../../config/theme';
 import {countStrengths} from '../../domain/statistics';
+
+/** Below this window width, "Understanding" needs a smaller size to stay on one line. */
+const FULL_TITLE_MINIMUM_WIDTH = 360;
 
 /** In the order of the bar's segments and of the rows below it. */
 const STRENGTHS = [
@@ -24,6 +28,7 @@ const STRENGTHS = [
 export default function SkillCard({skill, items}) {
   const {colors} = useTheme();
   const {title, icon, color} = SKILL_APPEARANCES[skill];
+  const isNarrow = useIsNarrowLayout(FULL_TITLE_MINIMUM_WIDTH);
   const counts = countStrengths(items, skill);
   const summary = STRENGTHS.map(({name}) => `${counts[name]} ${name}`);
 
@@ -34,7 +39,9 @@ export default function SkillCard({skill, items}) {
       aria-label={`${title}: ${summary.join(', ')}`}
       style={styles.card}>
       <IconTile icon={icon} fill={color} size={40} />
-      <AppText variant="bodyStrong">{title}</AppText>
+      <AppText variant={isNarrow ? 'captionStrong' : 'bodyStrong'}>
+        {title}
+      </AppText>
       <View style={styles.bar}>
         {STRENGTHS.filter(({name}) => counts[name] > 0).map(
           ({name, colorName}) => (
