@@ -2,7 +2,8 @@ import {expect} from '@playwright/test';
 import {buildDialogueTurns} from '../../src/domain/dialogue';
 import {getButton} from './lessonSteps';
 
-const RECORDING_DURATION_MS = 700;
+/** Includes the time that the browser takes to open the microphone. */
+const RECORDING_DURATION_MS = 2000;
 
 /** Goes from Home to the dialogue of `unit`, whose lessons must be done. */
 export async function openDialogue(page, unit) {

@@ -28,6 +28,7 @@ export async function selectLesson(page, lesson) {
 /** Records the current prompt, and waits until it is stored. */
 export async function recordPrompt(page) {
   await getBilingualButton(page, 'Record').click();
+  await expect(page.getByText('Recording now')).toBeVisible();
   await page.waitForTimeout(RECORDING_DURATION_MS);
   await getBilingualButton(page, 'Stop').click();
   await expect(page.getByText('Recorded', {exact: true})).toBeVisible();

@@ -94,6 +94,16 @@ describe('recording', () => {
     expect(adapters.keepAwake.isActive()).toBe(false);
   });
 
+  test('the cue to speak waits for the microphone’s first level', async () => {
+    const {adapters} = await openFirstPrompt();
+    await pressControl(/Record$/);
+    expect(screen.getByText('One moment')).toBeOnTheScreen();
+
+    act(() => adapters.audioRecorder.emitLevel(0.1));
+
+    expect(screen.getByText('Recording now')).toBeOnTheScreen();
+  });
+
   test('a recording is stored under the name', async () => {
     const {adapters} = await openFirstPrompt();
 

@@ -12,6 +12,7 @@ const SILENCE = Array(BAR_COUNT).fill(0);
 
 const APPEARANCES = {
   idle: {text: MESSAGES.pressRecord, color: 'text', barColor: 'border'},
+  starting: {text: MESSAGES.starting, color: 'text', barColor: 'border'},
   recording: {text: MESSAGES.recording, color: 'errorText', barColor: 'coral'},
   recorded: {text: MESSAGES.recorded, color: 'successText', barColor: 'green'},
   failed: {
@@ -27,6 +28,10 @@ const APPEARANCES = {
 };
 
 function getStatus({recorder, recording, playback}) {
+  // The microphone is live only from its first level; earlier speech is lost.
+  if (recorder.status === 'recording' && recorder.levels.length === 0) {
+    return 'starting';
+  }
   if (recorder.status !== 'idle' || !recording) {
     return recorder.status;
   }
@@ -47,7 +52,7 @@ export default function RecordingStatus({recorder, recording}) {
   const status = getStatus({recorder, recording, playback});
   const {text, color, barColor} = APPEARANCES[status];
   const levels =
-    status === 'recording'
+    recorder.status === 'recording'
       ? [...SILENCE, ...recorder.levels].slice(-BAR_COUNT)
       : (recording?.peaks ?? SILENCE);
   // Speech during a recording or its playback would cover the voice.

@@ -33,6 +33,7 @@ export const MESSAGES = {
     arabic: 'الصوت بيفضل على الموبايل ده بس',
     english: 'Your voice stays on this phone',
   },
+  starting: {arabic: 'ثانية واحدة', english: 'One moment'},
   recording: {arabic: 'بنسجّل دلوقتي', english: 'Recording now'},
   recorded: {arabic: 'تمام، اتسجّلت', english: 'Recorded'},
   recordingFailed: {
