@@ -3,10 +3,15 @@ import {sizes, spacing} from '../config/theme';
 import {selectWordForm} from '../domain/wordForms';
 import {useAppStore} from '../store/AppContext';
 import AppText from './AppText';
-import {useIsLargeText} from './FontScaleContext';
 import Icon from './Icon';
 import PlayButton from './PlayButton';
 import StrengthBadge from './StrengthBadge';
+import useIsNarrowLayout from './useIsNarrowLayout';
+
+/** Larger text would break a long word between the row's buttons. */
+export const MAX_ROW_FONT_SCALE = 1.7;
+/** In a narrower window, the badge moves below the text. */
+const MINIMUM_INLINE_WIDTH = 330;
 
 /**
  * A word in a list, in the learner's own form, with a play button.
@@ -29,25 +34,32 @@ export default function WordRow({
   children,
 }) {
   const speakerForm = useAppStore(state => state.record.settings.speakerForm);
-  const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrowLayout(MINIMUM_INLINE_WIDTH);
   const {utterance} = selectWordForm(word, speakerForm);
-  const contentStyle = [styles.content, isLargeText && styles.stacked];
+  const contentStyle = [styles.content, isNarrow && styles.stacked];
   const content = (
     <>
-      <View style={isLargeText ? styles.stackedTexts : styles.texts}>
-        <AppText variant="subheading" maxFontSizeMultiplier={1.6}>
+      <View style={isNarrow ? styles.stackedTexts : styles.texts}>
+        <AppText
+          variant="subheading"
+          maxFontSizeMultiplier={MAX_ROW_FONT_SCALE}>
           {utterance.romanized}
         </AppText>
-        <AppText variant="caption">{word.english}</AppText>
+        <AppText variant="caption" maxFontSizeMultiplier={MAX_ROW_FONT_SCALE}>
+          {word.english}
+        </AppText>
         {showsFormal && (
-          <AppText variant="caption" color="link">
+          <AppText
+            variant="caption"
+            maxFontSizeMultiplier={MAX_ROW_FONT_SCALE}
+            color="link">
             Formal: {word.formalEquivalent}
           </AppText>
         )}
         {children}
       </View>
       {strength && <StrengthBadge strength={strength} />}
-      {chevron && !isLargeText && (
+      {chevron && !isNarrow && (
         <Icon name="chevron-right" size={20} color="textMuted" />
       )}
     </>

@@ -1,5 +1,4 @@
-import {useFocusEffect} from '@react-navigation/native';
-import {useCallback, useState} from 'react';
+import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import AppText from '../../components/AppText';
 import Panel from '../../components/Panel';
@@ -12,24 +11,19 @@ import StarButton from '../../components/StarButton';
 import WordFormChips from '../../components/WordFormChips';
 import {spacing} from '../../config/theme';
 import {listWordForms, selectWordForm} from '../../domain/wordForms';
-import {useAdapters, useAppStore} from '../../store/AppContext';
+import {useAppStore} from '../../store/AppContext';
+import useKeepAwake from '../../store/useKeepAwake';
 import FittedArabicText from './FittedArabicText';
 
 /** Fills the screen with a phrase's Arabic script. Route params: `{wordId}`. */
 export default function PhraseDisplayScreen({navigation, route}) {
-  const {keepAwake} = useAdapters();
   const speakerForm = useAppStore(state => state.record.settings.speakerForm);
   const word = useAppStore(state =>
     state.course.wordsById.get(route.params.wordId),
   );
   const [selectedPerson, setSelectedPerson] = useState(null);
 
-  useFocusEffect(
-    useCallback(() => {
-      keepAwake.activate();
-      return () => keepAwake.deactivate();
-    }, [keepAwake]),
-  );
+  useKeepAwake();
 
   if (!word) {
     return <RemovedContentScreen onBack={navigation.goBack} />;

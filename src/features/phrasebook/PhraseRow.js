@@ -5,7 +5,7 @@ import AppText from '../../components/AppText';
 import IconButton from '../../components/IconButton';
 import StarButton from '../../components/StarButton';
 import useIsNarrowLayout from '../../components/useIsNarrowLayout';
-import WordRow from '../../components/WordRow';
+import WordRow, {MAX_ROW_FONT_SCALE} from '../../components/WordRow';
 import {spacing} from '../../config/theme';
 import {selectWordForm} from '../../domain/wordForms';
 import {useAppStore} from '../../store/AppContext';
@@ -48,7 +48,11 @@ function ReplyLine({replyWordId}) {
   const speakerForm = useAppStore(state => state.record.settings.speakerForm);
   return (
     reply && (
-      <AppText variant="captionStrong" color="link" style={styles.reply}>
+      <AppText
+        variant="captionStrong"
+        color="link"
+        maxFontSizeMultiplier={MAX_ROW_FONT_SCALE}
+        style={styles.reply}>
         Reply: {selectWordForm(reply, speakerForm).utterance.romanized}
       </AppText>
     )
@@ -58,7 +62,7 @@ function ReplyLine({replyWordId}) {
 export default memo(PhraseRow);
 
 const styles = StyleSheet.create({
-  actions: {gap: 6, paddingVertical: spacing.sm},
+  actions: {alignItems: 'center', gap: 6, paddingVertical: spacing.sm},
   inlineActions: {flexDirection: 'row'},
   reply: {marginTop: 2},
 });

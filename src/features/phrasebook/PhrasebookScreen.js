@@ -24,7 +24,7 @@ export default function PhrasebookScreen({navigation, route}) {
       header={
         <>
           <ScreenHeader title="Phrasebook" onBack={navigation.goBack} />
-          <SearchField placeholder="Search every phrase" {...fieldProps} />
+          <SearchField placeholder="Search phrases" {...fieldProps} />
         </>
       }>
       {query === '' ? (

@@ -4,14 +4,10 @@ import Card from '../../components/Card';
 import {formatClockTime, formatDay} from '../../components/formatText';
 import IconTile from '../../components/IconTile';
 import SegmentedBar from '../../components/SegmentedBar';
+import {SKILL_APPEARANCES} from '../../components/skillAppearances';
 import {spacing} from '../../config/theme';
 import {getSkillLevel, MAXIMUM_SKILL_LEVEL} from '../../domain/skillLevel';
 import {useDueItems} from '../../store/useDueItems';
-
-const SKILL_APPEARANCES = {
-  recognize: {title: 'Understanding', icon: 'ear-hearing', color: 'cyan'},
-  produce: {title: 'Speaking', icon: 'microphone', color: 'coral'},
-};
 
 function formatNextReview(dueMs, nowMs) {
   if (dueMs <= nowMs) {

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo, useMemo, useState} from 'react';
 import AppText from '../../components/AppText';
+import {useIsLargeText} from '../../components/FontScaleContext';
 import {formatCount} from '../../components/formatText';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
@@ -35,6 +36,7 @@ const LearnedWordRow = memo(function LearnedWordRow(rowProps) {
  */
 export default function LearnedWordList({sections}) {
   const {goBack} = useNavigation();
+  const isLargeText = useIsLargeText();
   const reviewItems = useAppStore(state => state.record.reviewItems);
   const [strength, setStrength] = useState(null);
   const strengths = useMemo(() => getWordStrengths(reviewItems), [reviewItems]);
@@ -83,7 +85,9 @@ export default function LearnedWordList({sections}) {
             }
           />
           <SearchField
-            placeholder="Search Egyptian or English"
+            placeholder={
+              isLargeText ? 'Search words' : 'Search Egyptian or English'
+            }
             {...fieldProps}
           />
           <StrengthFilter value={strength} onChange={setStrength} />
