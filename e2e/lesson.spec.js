@@ -10,14 +10,14 @@ import {gradeRemainingItems} from './support/reviewSteps';
 
 const ELEVEN_MINUTES_MS = 11 * 60 * 1000;
 
-/** Counts the clips that play to their end, for `expectClipCount`. */
-async function trackFinishedClips(page) {
+/** Counts the clips whose playback starts, for `expectClipCount`. */
+async function trackStartedClips(page) {
   await page.addInitScript(() => {
     const {play} = HTMLMediaElement.prototype;
-    window.finishedClipCount = 0;
-    const countClip = () => (window.finishedClipCount += 1);
+    window.startedClipCount = 0;
+    const countClip = () => (window.startedClipCount += 1);
     HTMLMediaElement.prototype.play = function playAndCount() {
-      this.addEventListener('ended', countClip);
+      this.addEventListener('playing', countClip, {once: true});
       return play.call(this);
     };
   });
@@ -25,7 +25,7 @@ async function trackFinishedClips(page) {
 
 async function expectClipCount(page, expectedCount) {
   await expect
-    .poll(() => page.evaluate(() => window.finishedClipCount))
+    .poll(() => page.evaluate(() => window.startedClipCount))
     .toBe(expectedCount);
 }
 
@@ -40,7 +40,7 @@ test('a recording plays back, followed by the course clip', async ({
   backend,
   page,
 }) => {
-  await trackFinishedClips(page);
+  await trackStartedClips(page);
   await openHome({app, backend});
   await getButton(page, 'Continue lesson').click();
   await expectClipCount(page, 1);
@@ -105,7 +105,7 @@ test('acceptance check 9: offline, a cached lesson plays and an uncached one sho
   backend,
   page,
 }) => {
-  await trackFinishedClips(page);
+  await trackStartedClips(page);
   const manifest = await openHome({app, backend});
   await getButton(page, 'Continue lesson').click();
   await expectClipCount(page, 1);

@@ -8,7 +8,7 @@ export function getGradeButton(page, gradeLabel) {
   return page.getByRole('button', {name: new RegExp(`^${gradeLabel}, \\d`)});
 }
 
-/** Reveals and grades the current item, and waits until its grade is stored. */
+/** Reveals and grades the current item, and waits for the next one. Poll the record for its log. */
 export async function gradeReviewItem(page, gradeLabel = 'Good') {
   await getButton(page, 'Reveal').click();
   await getGradeButton(page, gradeLabel).click();

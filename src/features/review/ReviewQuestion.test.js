@@ -63,11 +63,22 @@ test('Good tapped twice during a slow write grades one item', async () => {
   await pressControl('Reveal');
   device.adapters.storage.setWriteDelay(500);
 
-  await pressTwice(GOOD);
+  await pressTwice(GOOD, 'Coffee');
   await advanceTime(2000);
 
   expect(listGrades(device)).toEqual(['good']);
   expect(screen.getByRole('button', {name: 'Coffee'})).toBeEnabled();
+});
+
+test('Good tapped twice on the last item during a slow write stores one log', async () => {
+  const device = await openReview([{wordId: 'tea'}]);
+  await pressControl('Reveal');
+  device.adapters.storage.setWriteDelay(500);
+
+  await pressTwice(GOOD);
+  await advanceTime(2000);
+
+  expect(listGrades(device)).toEqual(['good']);
 });
 
 test('the second tap on Good does not reveal the next item', async () => {

@@ -12,8 +12,24 @@ const INITIAL_PROGRESS = {
   isCompletionStored: false,
 };
 
+function incrementIndex(progress) {
+  return {
+    ...progress,
+    index: progress.index + 1,
+    questionNumber: progress.questionNumber + 1,
+  };
+}
+
+/** An animation frame callback precedes its frame's paint, so this waits for two. */
+function waitForPaint() {
+  return new Promise(resolve =>
+    requestAnimationFrame(() => requestAnimationFrame(resolve)),
+  );
+}
+
 /**
- * Runs a review of `queue`. The position moves only once a grade is stored.
+ * Runs a review of `queue`. Each action waits for the write of the previous
+ * one, so at most one grade is ever unstored, and none on the summary.
  *
  * @param {import('../../domain/types').ReviewItem[]} queue
  */
@@ -54,17 +70,21 @@ export default function useReviewSession(queue) {
 
   /** A review counts once, also when its last grade is undone and given again. */
   async function advanceIndex(current) {
-    const index = current.index + 1;
-    const next = {
-      ...current,
-      index,
-      questionNumber: current.questionNumber + 1,
-    };
-    if (index < queue.length || current.isCompletionStored) {
+    const next = incrementIndex(current);
+    if (next.index < queue.length || current.isCompletionStored) {
       return next;
     }
     await completeReview();
     return {...next, isCompletionStored: true};
+  }
+
+  /** Draws the next item first, since serializing a large record takes several frames. */
+  async function gradeAndAdvance(current, grade, elapsedMs) {
+    if (current.index + 1 < queue.length) {
+      setProgress(incrementIndex(current));
+      await waitForPaint();
+    }
+    return advanceIndex(await storeGrade(current, grade, elapsedMs));
   }
 
   async function revertGrade(current) {
@@ -90,9 +110,7 @@ export default function useReviewSession(queue) {
       updateProgress(current => storeGrade(current, grade, elapsedMs)),
     showNextItem: () => updateProgress(advanceIndex),
     submitGradeAndAdvance: (grade, elapsedMs) =>
-      updateProgress(async current =>
-        advanceIndex(await storeGrade(current, grade, elapsedMs)),
-      ),
+      updateProgress(current => gradeAndAdvance(current, grade, elapsedMs)),
     undoLastGrade: () => updateProgress(revertGrade),
   };
 }
