@@ -46,6 +46,13 @@ function gradeFirstItem(getState) {
   return getState().gradeItem(getState().record.reviewItems[0].id, 'good', 900);
 }
 
+/** Leaves the server with the upload, and the record without its revision. */
+async function backUpWithLostResponse(getState) {
+  const {backupLink} = getState().record;
+  await getState().backUpNow();
+  await getState().updateRecord(record => ({...record, backupLink}));
+}
+
 /** Runs `interrupt` while `operate` awaits the server. Resolves to the error code, or null. */
 async function interruptOperation(device, operate, interrupt) {
   device.api.setDelay(DELAY_MS);
@@ -108,8 +115,7 @@ describe('backUpNow', () => {
   test('succeeds after a lost response and a relaunch', async () => {
     const {device, getState} = await launchSignedIn();
     await gradeFirstItem(getState);
-    await getState().backUpNow();
-    await getState().updateRecord(record => ({...record, backupLink: null}));
+    await backUpWithLostResponse(getState);
     const getRelaunchedState = await launchStore(device);
 
     await getRelaunchedState().backUpNow();
@@ -117,6 +123,16 @@ describe('backUpNow', () => {
     expect(device.readRecord().backupLink.revision).toBe(
       device.readBackup().revision,
     );
+  });
+
+  test('asks the learner after a lost response and a later grade', async () => {
+    const {getState} = await launchSignedIn();
+    await backUpWithLostResponse(getState);
+    await gradeFirstItem(getState);
+
+    await expect(getState().backUpNow()).rejects.toMatchObject({
+      code: 'backup_conflict',
+    });
   });
 
   test('uploads nothing from a phone without progress', async () => {

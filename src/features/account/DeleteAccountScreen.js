@@ -1,9 +1,11 @@
 import {useState} from 'react';
+import {StyleSheet} from 'react-native';
 
 import {showToast} from '../../components/AppToast';
 import Button from '../../components/Button';
 import Dialog from '../../components/Dialog';
 import ListGroup from '../../components/ListGroup';
+import Mascot from '../../components/Mascot';
 import Notice from '../../components/Notice';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
@@ -11,6 +13,7 @@ import SwitchRow from '../../components/SwitchRow';
 import {useAppStore} from '../../store/AppContext';
 import ResetDialog from './ResetDialog';
 import {useAccountAction} from './useAccountAction';
+import {useIsShortWindow} from './useIsShortWindow';
 
 export default function DeleteAccountScreen({navigation}) {
   const email = useAppStore(state => state.record.account?.email);
@@ -18,6 +21,7 @@ export default function DeleteAccountScreen({navigation}) {
   const [shouldResetProgress, setShouldResetProgress] = useState(false);
   const [isConfirming, setIsConfirming] = useState(false);
   const {isPending, runAction} = useAccountAction();
+  const isShortWindow = useIsShortWindow();
   const closeDialog = () => setIsConfirming(false);
 
   function startDeletion() {
@@ -45,25 +49,26 @@ export default function DeleteAccountScreen({navigation}) {
           onPress={() => setIsConfirming(true)}
         />
       }>
+      {!isShortWindow && <Mascot pose="asleep" style={styles.mascot} />}
       <Notice
         tone="error"
         announced={false}
         icon="cloud-off-outline"
-        title="Your account and backup go for good"
+        title="Deletes your account and backup"
         text={email}
       />
       {shouldResetProgress ? (
         <Notice
           tone="error"
           icon="cellphone-remove"
-          title="This phone’s progress goes too"
+          title="Also deletes this phone’s progress"
           text="Lessons, reviews, streak and recordings."
         />
       ) : (
         <Notice
           tone="success"
           icon="cellphone-check"
-          title="This phone’s progress stays"
+          title="Keeps this phone’s progress"
           text="You can keep learning without an account."
         />
       )}
@@ -102,3 +107,7 @@ export default function DeleteAccountScreen({navigation}) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  mascot: {alignSelf: 'center'},
+});

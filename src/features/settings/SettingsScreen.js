@@ -2,6 +2,7 @@ import ListGroup from '../../components/ListGroup';
 import ListRow from '../../components/ListRow';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
+import {useAdapters} from '../../store/AppContext';
 import {AccountRows, ResetRows} from '../account';
 import PermissionNotices from './PermissionNotices';
 import PracticeRows from './PracticeRows';
@@ -9,6 +10,8 @@ import Section from './Section';
 import WordRows from './WordRows';
 
 export default function SettingsScreen({navigation}) {
+  const {systemSettings} = useAdapters();
+
   return (
     <Screen
       header={<ScreenHeader title="Settings" onBack={navigation.goBack} />}>
@@ -24,6 +27,13 @@ export default function SettingsScreen({navigation}) {
       </Section>
       <Section title="App">
         <ListGroup>
+          <ListRow
+            chevron
+            icon="cellphone-cog"
+            title="Permissions"
+            subtitle="Microphone and notifications"
+            onPress={() => systemSettings.open()}
+          />
           <ListRow
             chevron
             icon="information-outline"

@@ -38,6 +38,14 @@ test.each([
   expect(device.readRecord().settings).toMatchObject(expected);
 });
 
+test('"Permissions" opens the system settings', async () => {
+  const device = await openSettings();
+
+  await pressControl(/^Permissions/);
+
+  expect(device.adapters.systemSettings.getOpenCount()).toBe(1);
+});
+
 test('a denied microphone links to the system settings', async () => {
   const device = await openSettings();
   device.adapters.audioRecorder.setPermission('denied');

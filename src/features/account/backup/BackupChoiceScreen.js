@@ -87,12 +87,8 @@ export default function BackupChoiceScreen({navigation, route}) {
       }>
       {hasProgress(record) ? (
         <>
-          <AppText role="heading" variant="headline">
+          <AppText role="heading" variant="title">
             Which progress do you want to keep?
-          </AppText>
-          <AppText>
-            The one you choose replaces the other. Your recordings stay either
-            way.
           </AppText>
           <View
             role="radiogroup"
@@ -108,6 +104,10 @@ export default function BackupChoiceScreen({navigation, route}) {
               {...getRadioProps('phone')}
             />
           </View>
+          <AppText centered variant="caption">
+            The one you choose replaces the other. Your recordings stay either
+            way.
+          </AppText>
         </>
       ) : (
         <StateView

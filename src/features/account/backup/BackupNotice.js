@@ -59,7 +59,7 @@ export default function BackupNotice() {
         };
       case 'check_failed':
         return {
-          ...describeFailure('We couldn’t get your backup', errorCode),
+          ...describeFailure('We couldn’t check for a backup', errorCode),
           onAction: checkForBackup,
         };
       default:

@@ -7,6 +7,7 @@ import {useIsLargeText} from '../../../components/FontScaleContext';
 import Icon from '../../../components/Icon';
 import IconTile from '../../../components/IconTile';
 import {spacing, useTheme} from '../../../config/theme';
+import {useIsShortWindow} from '../useIsShortWindow';
 import {formatLastBackup, formatProgressCounts} from './formatBackup';
 
 const SOURCE_APPEARANCES = {
@@ -32,6 +33,7 @@ export default function ProgressOption({
 }) {
   const {colors} = useTheme();
   const isLargeText = useIsLargeText();
+  const isShortWindow = useIsShortWindow();
   const {title, icon, fill} = SOURCE_APPEARANCES[source];
   const borderColor = selected ? colors.selected : colors.surface;
   const radioProps = onSelect && {
@@ -43,7 +45,7 @@ export default function ProgressOption({
   return (
     <Card style={[styles.card, {borderColor}]} {...radioProps}>
       <View style={styles.row}>
-        {!isLargeText && <IconTile icon={icon} fill={fill} />}
+        {!isLargeText && !isShortWindow && <IconTile icon={icon} fill={fill} />}
         <View style={styles.texts}>
           <AppText variant="subheading">{title}</AppText>
           <AppText>{formatProgressCounts(summary)}</AppText>

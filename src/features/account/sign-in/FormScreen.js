@@ -9,12 +9,13 @@ import Notice from '../../../components/Notice';
 import Screen from '../../../components/Screen';
 import ScreenHeader from '../../../components/ScreenHeader';
 import {spacing} from '../../../config/theme';
+import {useIsShortWindow} from '../useIsShortWindow';
 
 /**
  * The frame of a sign-in form, with its submit button above the keyboard.
  * @param {object} props
  * @param {string} props.title
- * @param {string} props.introduction
+ * @param {string | null} props.introduction
  * @param {ReturnType<import('./useAccountForm').useAccountForm>} props.form
  * @param {string} props.submitLabel
  */
@@ -27,6 +28,7 @@ export default function FormScreen({
 }) {
   const navigation = useNavigation();
   const isLargeText = useIsLargeText();
+  const isShortWindow = useIsShortWindow();
 
   return (
     <Screen
@@ -41,10 +43,12 @@ export default function FormScreen({
           />
         </>
       }>
-      <View style={styles.introduction}>
-        {!isLargeText && <Mascot size={84} />}
-        <Bubble style={styles.bubble}>{introduction}</Bubble>
-      </View>
+      {introduction && (
+        <View style={styles.introduction}>
+          {!isLargeText && !isShortWindow && <Mascot size={84} />}
+          <Bubble style={styles.bubble}>{introduction}</Bubble>
+        </View>
+      )}
       {children}
     </Screen>
   );

@@ -1,6 +1,7 @@
 import Button from '../../../components/Button';
 import {credentialsSchema} from '../../../domain/accountInputs';
 import {useAppStore} from '../../../store/AppContext';
+import {useIsShortWindow} from '../useIsShortWindow';
 import EmailField from './EmailField';
 import FormScreen from './FormScreen';
 import PasswordField from './PasswordField';
@@ -11,6 +12,7 @@ export default function SignInScreen({navigation}) {
   const signIn = useAppStore(state => state.signIn);
   const accountEmail = useAppStore(state => state.record.account?.email);
   const isSessionExpired = useAppStore(state => state.isSessionExpired);
+  const isShortWindow = useIsShortWindow();
   const completeSignIn = useSignInCompletion();
   const form = useAccountForm({
     schema: credentialsSchema,
@@ -21,6 +23,15 @@ export default function SignInScreen({navigation}) {
     },
   });
 
+  function getIntroduction() {
+    if (isSessionExpired) {
+      return 'Please sign in again. Your progress is still on this phone.';
+    }
+    return isShortWindow
+      ? null
+      : 'Sign in to back up your progress, or to bring it to this phone.';
+  }
+
   function openWithEmail(routeName) {
     navigation.navigate(routeName, {email: form.getValues('email')});
   }
@@ -28,11 +39,7 @@ export default function SignInScreen({navigation}) {
   return (
     <FormScreen
       title="Sign in"
-      introduction={
-        isSessionExpired
-          ? 'Please sign in again. Your progress is still on this phone.'
-          : 'Sign in to back up your progress, or to bring it to this phone.'
-      }
+      introduction={getIntroduction()}
       form={form}
       submitLabel="Sign in">
       <EmailField
