@@ -1,4 +1,4 @@
-import {createTestSnapshot, START_MS} from '../dev/testing/recordBuilders';
+import {createReviewLogs, START_MS} from '../dev/testing/recordBuilders';
 import {createEmptyRecord} from '../src/domain/learnerRecord';
 import {MINUTE_MS} from '../src/domain/time';
 import {createCredentials, expect, test} from './support';
@@ -74,9 +74,8 @@ test('the code of a reset mail replaces the password and signs in', async ({
   request,
   backend,
 }) => {
-  const credentials = createCredentials();
+  const {credentials} = await seedAccount(request, backend);
   const newPassword = 'a brand new password';
-  await seedAccount(request, backend, credentials);
   await app.open();
   await getButton(page, 'Sign in').click();
   await fillFields(page, {Email: ` ${credentials.email.toUpperCase()} `});
@@ -104,17 +103,10 @@ test('a new phone replaces a larger backup only after both confirmations', async
   request,
   backend,
 }) => {
-  const credentials = createCredentials();
-  const snapshot = createTestSnapshot(await backend.readManifest(), {
+  const {credentials, readSnapshot} = await seedAccount(request, backend, {
     doneLessonCount: 10,
     logCount: 240,
   });
-  const {readSnapshot} = await seedAccount(
-    request,
-    backend,
-    credentials,
-    snapshot,
-  );
   await app.open({progress: PROGRESS});
   await openSignIn(page);
   await submitSignIn(page, credentials);
@@ -140,17 +132,10 @@ test('100,000 logs round-trip through a restore and a backup', async ({
   request,
   backend,
 }) => {
-  const credentials = createCredentials();
-  const snapshot = createTestSnapshot(await backend.readManifest(), {
+  const {credentials, readSnapshot} = await seedAccount(request, backend, {
     doneLessonCount: 1,
     logCount: 100_000,
   });
-  const {readSnapshot} = await seedAccount(
-    request,
-    backend,
-    credentials,
-    snapshot,
-  );
   await app.open();
   await signInFromWelcome(page, credentials);
   await getButton(page, 'Restore').click();
@@ -165,7 +150,7 @@ test('100,000 logs round-trip through a restore and a backup', async ({
   const storedSnapshot = await readSnapshot();
   // toEqual takes seconds on this many objects.
   expect(JSON.stringify(storedSnapshot.reviewLogs)).toBe(
-    JSON.stringify(snapshot.reviewLogs),
+    JSON.stringify(createReviewLogs(100_000)),
   );
   expect(storedSnapshot.settings.autoplay).toBe(false);
 });

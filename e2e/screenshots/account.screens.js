@@ -1,4 +1,3 @@
-import {createTestSnapshot} from '../../dev/testing/recordBuilders';
 import {createCredentials, expect, test} from '../support';
 import {
   fillFields,
@@ -9,15 +8,7 @@ import {
 } from '../support/accountSteps';
 import {getButton} from '../support/lessonSteps';
 
-async function seedBackedUpAccount(request, backend) {
-  const credentials = createCredentials();
-  const snapshot = createTestSnapshot(await backend.readManifest(), {
-    doneLessonCount: 10,
-    logCount: 240,
-  });
-  await seedAccount(request, backend, credentials, snapshot);
-  return credentials;
-}
+const BACKUP = {doneLessonCount: 10, logCount: 240};
 
 test('the sign-in forms', async ({app, page, captureScreen}) => {
   await app.open();
@@ -52,7 +43,8 @@ test('a restore on a new phone', async ({
 }) => {
   await app.open();
   await getButton(page, 'Sign in').click();
-  await submitSignIn(page, await seedBackedUpAccount(request, backend));
+  const {credentials} = await seedAccount(request, backend, BACKUP);
+  await submitSignIn(page, credentials);
   await expect(page.getByText('Restore your progress?')).toBeVisible();
   await captureScreen('home-restore-offer');
   await getButton(page, 'Settings').click();
@@ -70,7 +62,8 @@ test('a conflict, and the account’s dialogs', async ({
 }) => {
   await app.open({progress: {doneLessonCount: 1}});
   await openSignIn(page);
-  await submitSignIn(page, await seedBackedUpAccount(request, backend));
+  const {credentials} = await seedAccount(request, backend, BACKUP);
+  await submitSignIn(page, credentials);
   await expect(getButton(page, 'Compare')).toBeVisible();
   await captureScreen('home-backup-conflict');
   await getButton(page, 'Compare').click();
@@ -105,8 +98,7 @@ test('an expired session and a missing log segment', async ({
   backend,
   captureScreen,
 }) => {
-  const credentials = createCredentials();
-  await seedAccount(request, backend, credentials);
+  const {credentials} = await seedAccount(request, backend);
   await app.open({
     progress: {
       doneLessonCount: 1,

@@ -1,4 +1,5 @@
-import {expect} from '@playwright/test';
+import {createTestSnapshot} from '../../dev/testing/recordBuilders';
+import {createCredentials, expect} from './index';
 import {getButton} from './lessonSteps';
 
 /** Returns the row whose name starts with `title`; its subtitle follows. */
@@ -50,10 +51,13 @@ export async function waitForToast(page, title) {
 }
 
 /**
- * Registers `credentials` through the API, and stores `snapshot` if given.
- * Returns `readSnapshot`, which reads the account's stored snapshot.
+ * Registers a new account through the API.
+ *
+ * @param {object} [backup] Options of `createTestSnapshot`, for the account's backup.
  */
-export async function seedAccount(request, {apiUrl}, credentials, snapshot) {
+export async function seedAccount(request, backend, backup) {
+  const {apiUrl} = backend;
+  const credentials = createCredentials();
   const registration = await request.post(`${apiUrl}/auth/register`, {
     data: credentials,
     failOnStatusCode: true,
@@ -63,10 +67,12 @@ export async function seedAccount(request, {apiUrl}, credentials, snapshot) {
     headers: {Authorization: `Bearer ${token}`},
     failOnStatusCode: true,
   };
-  if (snapshot) {
+  if (backup) {
+    const snapshot = createTestSnapshot(await backend.readManifest(), backup);
     await request.put(`${apiUrl}/backup`, {...options, data: snapshot});
   }
   return {
+    credentials,
     async readSnapshot() {
       const response = await request.get(`${apiUrl}/backup`, options);
       return (await response.json()).snapshot;
