@@ -2,6 +2,7 @@ import {createRecord, START_MS} from '../../dev/testing/recordBuilders';
 import {addDays, DAY_MS, formatDatetime} from '../../src/domain/time';
 import {expect, test} from '../support';
 import {openFlashcards, openHandsFree, selectDeck} from '../support/deckSteps';
+import {getButton} from '../support/lessonSteps';
 
 const NOW_MS = START_MS + 9 * DAY_MS;
 const CURRENT_DATE = '2027-03-19';
@@ -47,12 +48,8 @@ function createLongestPhraseRecord(manifest) {
   });
 }
 
-async function clickButton(page, name) {
-  await page.getByRole('button', {name, exact: true}).click();
-}
-
 async function flipCard(page) {
-  await clickButton(page, 'Flip');
+  await getButton(page, 'Flip').click();
   await expect(page.getByText('Tap to flip')).toBeHidden();
 }
 
@@ -62,8 +59,8 @@ test('flashcards', async ({app, page, backend, captureScreen}) => {
   await page.getByRole('button', {name: /^Flashcards,/}).click();
   await captureScreen('deck-picker');
   await selectDeck(page, 'Latest lesson');
-  await clickButton(page, 'Next card');
-  await clickButton(page, 'Next card');
+  await getButton(page, 'Next card').click();
+  await getButton(page, 'Next card').click();
   await captureScreen('flashcard-listen');
   await flipCard(page);
   await captureScreen('flashcard-listen-flipped');
@@ -82,9 +79,9 @@ test('flashcards with the longest phrase', async ({
   await captureScreen('flashcard-say');
   await flipCard(page);
   await captureScreen('flashcard-say-flipped');
-  await clickButton(page, 'Next card');
+  await getButton(page, 'Next card').click();
   await captureScreen('deck-complete');
-  await clickButton(page, 'Done');
+  await getButton(page, 'Done').click();
   await selectDeck(page, 'Latest lesson');
   await captureScreen('deck-empty');
 });
@@ -99,7 +96,7 @@ test('hands-free', async ({app, page, captureScreen}) => {
   });
   await selectDeck(page, 'Latest lesson');
   await captureScreen('hands-free-listen');
-  await clickButton(page, 'Pause');
+  await getButton(page, 'Pause').click();
   await captureScreen('hands-free-paused');
 });
 
