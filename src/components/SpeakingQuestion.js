@@ -2,7 +2,6 @@ import {useRef, useState} from 'react';
 import {StyleSheet} from 'react-native';
 
 import {spacing} from '../config/theme';
-import {useRecorder} from '../store/useRecorder';
 import AppText from './AppText';
 import Badge from './Badge';
 import Button from './Button';
@@ -13,6 +12,7 @@ import RecordControl from './RecordControl';
 import SpokenAnswer from './SpokenAnswer';
 import StepLayout from './StepLayout';
 import useAnnouncement from './useAnnouncement';
+import useWordRecorder from './useWordRecorder';
 
 /**
  * Shows the English for the learner to say, with an optional recording, and
@@ -29,22 +29,10 @@ export default function SpeakingQuestion({
   isSilent = false,
   gradeControls,
 }) {
-  const recorder = useRecorder();
-  const [recording, setRecording] = useState(null);
+  const {recorder, recording, captureRecording} = useWordRecorder(word, form);
   const [isRevealed, setIsRevealed] = useState(false);
   const captureRef = useRef(null);
   useAnnouncement(`Say it in Egyptian: ${formatPrompt(word, form)}`);
-
-  async function captureRecording() {
-    const newRecording = await recorder.startRecording({
-      wordId: word.id,
-      romanized: form.utterance.romanized,
-      voiceName: null,
-    });
-    if (newRecording) {
-      setRecording(newRecording);
-    }
-  }
 
   /** Ends a recording first, so that the answer's audio is not part of it. */
   async function revealAnswer() {
@@ -85,7 +73,7 @@ export default function SpeakingQuestion({
 
   return (
     <StepLayout
-      phase={isRevealed ? 'answer' : 'question'}
+      phase={isRevealed ? 'answer' : recorder.status}
       footer={
         isRevealed ? (
           gradeControls

@@ -1,4 +1,4 @@
-import {useEffect, useEffectEvent, useState} from 'react';
+import {useEffect, useEffectEvent} from 'react';
 
 import Badge from '../../components/Badge';
 import Button from '../../components/Button';
@@ -6,7 +6,7 @@ import Notice from '../../components/Notice';
 import RecordControl from '../../components/RecordControl';
 import RecordingComparison from '../../components/RecordingComparison';
 import StepLayout from '../../components/StepLayout';
-import {useRecorder} from '../../store/useRecorder';
+import useWordRecorder from '../../components/useWordRecorder';
 import ImitationPanel from './ImitationPanel';
 import ImitationVerdict from './ImitationVerdict';
 import UnrecordedImitation from './UnrecordedImitation';
@@ -21,22 +21,9 @@ import UnrecordedImitation from './UnrecordedImitation';
  * @param {() => void} props.onSkip The learner cannot speak aloud now.
  */
 export default function ImitationStep({word, form, onDone, onSkip}) {
-  const recorder = useRecorder();
-  const [recording, setRecording] = useState(null);
+  const {recorder, recording, captureRecording} = useWordRecorder(word, form);
   const isRecording = recorder.status === 'recording';
   const hasFailed = recorder.status === 'failed';
-
-  /** A failed or interrupted attempt leaves the earlier recording on display. */
-  async function captureRecording() {
-    const newRecording = await recorder.startRecording({
-      wordId: word.id,
-      romanized: form.utterance.romanized,
-      voiceName: null,
-    });
-    if (newRecording) {
-      setRecording(newRecording);
-    }
-  }
 
   const handleMount = useEffectEvent(captureRecording);
   useEffect(() => {

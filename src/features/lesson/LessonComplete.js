@@ -8,6 +8,7 @@ import Screen from '../../components/Screen';
 import StepLayout from '../../components/StepLayout';
 import WordRow from '../../components/WordRow';
 import {getLessonWords} from '../../domain/course';
+import {getLessonStatuses, isUnitDone} from '../../domain/lessonStatus';
 import {findEarliestDueMs} from '../../domain/reviewQueue';
 import {getStrength} from '../../domain/strength';
 import {DAY_MS, MINUTE_MS} from '../../domain/time';
@@ -23,14 +24,33 @@ export default function LessonComplete({course, lesson, isRepeat}) {
   const navigation = useNavigation();
   const streakDays = useAppStore(state => state.record.settings.streakDays);
   const reviewItems = useAppStore(state => state.record.reviewItems);
+  const lessonProgress = useAppStore(state => state.record.lessonProgress);
+  const unit = course.unitsById.get(lesson.unitId);
+  const hasUnlockedDialogue =
+    !isRepeat &&
+    unit.dialogue !== null &&
+    isUnitDone(unit, getLessonStatuses(course, lessonProgress));
   const words = getLessonWords(course, lesson);
   const lessonItems = reviewItems.filter(item =>
     lesson.wordIds.includes(item.wordId),
   );
 
+  const footer = (
+    <>
+      {hasUnlockedDialogue && (
+        <Button
+          kind="selected"
+          icon="forum"
+          label="Try the unit’s dialogue"
+          onPress={() => navigation.replace('Dialogue', {unitId: unit.id})}
+        />
+      )}
+      <Button label="Done" onPress={navigation.goBack} />
+    </>
+  );
   return (
     <Screen body="list">
-      <StepLayout footer={<Button label="Done" onPress={navigation.goBack} />}>
+      <StepLayout footer={footer}>
         <Celebration
           title="mabrūk!"
           text={`Congratulations, you can ${lesson.outcome}.`}

@@ -98,6 +98,15 @@ test('Lesson complete names the outcome and the first review', async () => {
   expect(screen.getByText('10 min')).toBeOnTheScreen();
 });
 
+test('the last lesson of a unit leads to its dialogue', async () => {
+  await openLesson('no');
+  await finishWord('No');
+
+  await pressControl('Try the unit’s dialogue');
+
+  expect(screen.getByText('At the door')).toBeOnTheScreen();
+});
+
 test('a content update does not alter a lesson in progress', async () => {
   const device = await openLesson('fine');
   await publishWithoutWord(device, 'goodbye');

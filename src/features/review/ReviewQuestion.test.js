@@ -132,3 +132,11 @@ test('Reveal during a recording keeps the recording', async () => {
 
   expect(screen.getByRole('button', {name: 'Your take'})).toBeOnTheScreen();
 });
+
+test('Record tapped twice keeps recording', async () => {
+  const {adapters} = await openReview([{wordId: 'tea', skill: 'produce'}]);
+
+  await pressTwice('Record', 'Stop recording');
+
+  expect(adapters.audioRecorder.isRecording()).toBe(true);
+});
