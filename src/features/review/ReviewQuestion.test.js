@@ -63,7 +63,7 @@ test('Good tapped twice during a slow write grades one item', async () => {
   await pressControl('Reveal');
   device.adapters.storage.setWriteDelay(500);
 
-  await pressTwice(GOOD, 'Coffee');
+  await pressTwice(GOOD);
   await advanceTime(2000);
 
   expect(listGrades(device)).toEqual(['good']);

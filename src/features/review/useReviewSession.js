@@ -12,24 +12,8 @@ const INITIAL_PROGRESS = {
   isCompletionStored: false,
 };
 
-function incrementIndex(progress) {
-  return {
-    ...progress,
-    index: progress.index + 1,
-    questionNumber: progress.questionNumber + 1,
-  };
-}
-
-/** An animation frame callback precedes its frame's paint, so this waits for two. */
-function waitForPaint() {
-  return new Promise(resolve =>
-    requestAnimationFrame(() => requestAnimationFrame(resolve)),
-  );
-}
-
 /**
- * Runs a review of `queue`. Each action waits for the write of the previous
- * one, so at most one grade is ever unstored, and none on the summary.
+ * Runs a review of `queue`. The position moves only once a grade is stored.
  *
  * @param {import('../../domain/types').ReviewItem[]} queue
  */
@@ -70,21 +54,16 @@ export default function useReviewSession(queue) {
 
   /** A review counts once, also when its last grade is undone and given again. */
   async function advanceIndex(current) {
-    const next = incrementIndex(current);
+    const next = {
+      ...current,
+      index: current.index + 1,
+      questionNumber: current.questionNumber + 1,
+    };
     if (next.index < queue.length || current.isCompletionStored) {
       return next;
     }
     await completeReview();
     return {...next, isCompletionStored: true};
-  }
-
-  /** Draws the next item first, since serializing a large record takes several frames. */
-  async function gradeAndAdvance(current, grade, elapsedMs) {
-    if (current.index + 1 < queue.length) {
-      setProgress(incrementIndex(current));
-      await waitForPaint();
-    }
-    return advanceIndex(await storeGrade(current, grade, elapsedMs));
   }
 
   async function revertGrade(current) {
@@ -110,7 +89,9 @@ export default function useReviewSession(queue) {
       updateProgress(current => storeGrade(current, grade, elapsedMs)),
     showNextItem: () => updateProgress(advanceIndex),
     submitGradeAndAdvance: (grade, elapsedMs) =>
-      updateProgress(current => gradeAndAdvance(current, grade, elapsedMs)),
+      updateProgress(async current =>
+        advanceIndex(await storeGrade(current, grade, elapsedMs)),
+      ),
     undoLastGrade: () => updateProgress(revertGrade),
   };
 }
