@@ -20,6 +20,7 @@ import (
 )
 
 func runServe(ctx context.Context, logger *slog.Logger) error {
+	configureGarbageCollector()
 	settings, err := config.LoadServer(os.Environ())
 	if err != nil {
 		return err
