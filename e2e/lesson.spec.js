@@ -10,23 +10,9 @@ import {gradeRemainingItems} from './support/reviewSteps';
 
 const ELEVEN_MINUTES_MS = 11 * 60 * 1000;
 
-/** Counts the clips whose playback starts, for `expectClipCount`. */
-async function trackStartedClips(page) {
-  await page.addInitScript(() => {
-    const {play} = HTMLMediaElement.prototype;
-    window.startedClipCount = 0;
-    const countClip = () => (window.startedClipCount += 1);
-    HTMLMediaElement.prototype.play = function playAndCount() {
-      this.addEventListener('playing', countClip, {once: true});
-      return play.call(this);
-    };
-  });
-}
-
-async function expectClipCount(page, expectedCount) {
-  await expect
-    .poll(() => page.evaluate(() => window.startedClipCount))
-    .toBe(expectedCount);
+/** Waits until `expectedCount` clips have played to their end since the launch. */
+async function expectClipCount(app, expectedCount) {
+  await expect.poll(app.listPlayedPaths).toHaveLength(expectedCount);
 }
 
 /** Opens Home with no progress, and returns the manifest. */
@@ -40,14 +26,18 @@ test('a recording plays back, followed by the course clip', async ({
   backend,
   page,
 }) => {
-  await trackStartedClips(page);
-  await openHome({app, backend});
+  const manifest = await openHome({app, backend});
+  const [word] = getManifestLessonWords(manifest, 0);
   await getButton(page, 'Continue lesson').click();
-  await expectClipCount(page, 1);
+  await expectClipCount(app, 1);
 
   await recordImitation(page);
 
-  await expectClipCount(page, 3);
+  await expectClipCount(app, 3);
+  expect((await app.listPlayedPaths()).slice(1)).toEqual([
+    expect.stringMatching(/^recordings\//),
+    `audio/${word.audioKey}`,
+  ]);
 });
 
 test('a lesson with a recording of every word puts its words into review', async ({
@@ -105,16 +95,15 @@ test('acceptance check 9: offline, a cached lesson plays and an uncached one sho
   backend,
   page,
 }) => {
-  await trackStartedClips(page);
   const manifest = await openHome({app, backend});
   await getButton(page, 'Continue lesson').click();
-  await expectClipCount(page, 1);
+  await expectClipCount(app, 1);
   await app.goOffline();
   await app.relaunch();
 
   await test.step('the cached lesson plays its audio', async () => {
     await getButton(page, 'Continue lesson').click();
-    await expectClipCount(page, 1);
+    await expectClipCount(app, 1);
     await finishLessonWords(page, getManifestLessonWords(manifest, 0));
     await getButton(page, 'Done').click();
   });
@@ -130,7 +119,7 @@ test('acceptance check 9: offline, a cached lesson plays and an uncached one sho
     await app.advanceClock(ELEVEN_MINUTES_MS);
     await app.relaunch();
     await getButton(page, 'Review').click();
-    await expectClipCount(page, 1);
+    await expectClipCount(app, 1);
     await gradeRemainingItems(page);
     expect((await app.readRecord()).recentLogs).toHaveLength(12);
   });
