@@ -3,6 +3,7 @@ import {createFakePermission} from './permission';
 const DEFAULT_FILE_BYTES = 8000;
 const DEFAULT_DURATION_MS = 1200;
 const LEVEL_INTERVAL_MS = 50;
+const FIRST_LEVEL = 0.1;
 
 /** Returns levels that rise and fall like one spoken word. */
 function createLevels(durationMs) {
@@ -17,7 +18,7 @@ function createLevels(durationMs) {
  * Creates a fake `audioRecorder` adapter, with the permission controls of
  * `createFakePermission`. A recording runs until `stop` (its duration is then
  * 1,200 ms) or until `maxDurationMs`. Its file lands in `fileSystem`, outside
- * the app's directory.
+ * the app's directory. It reports one level, when the microphone opens.
  *
  * @param {object} options Also takes `permission` and `promptAnswer`.
  * @param {object} options.fileSystem
@@ -34,12 +35,14 @@ export function createFakeAudioRecorder({
   const state = {
     fileBytes: DEFAULT_FILE_BYTES,
     recordError: null,
+    startupDelayMs: LEVEL_INTERVAL_MS,
     recordingCount: 0,
     activeRecording: null,
   };
 
   function endRecording(result) {
     clearTimeout(state.activeRecording?.limitTimer);
+    clearTimeout(state.activeRecording?.startupTimer);
     state.activeRecording?.resolve(result);
     state.activeRecording = null;
   }
@@ -77,7 +80,11 @@ export function createFakeAudioRecorder({
           () => completeRecording(maxDurationMs),
           maxDurationMs,
         );
-        state.activeRecording = {resolve, onLevel, limitTimer};
+        const startupTimer = setTimeout(
+          () => onLevel?.(FIRST_LEVEL),
+          state.startupDelayMs,
+        );
+        state.activeRecording = {resolve, limitTimer, startupTimer};
         permission.getPermission().then(status => {
           if (status !== 'granted') {
             reject(
@@ -95,8 +102,10 @@ export function createFakeAudioRecorder({
 
     /** Ends the active recording with null, as a phone call does. */
     interruptRecording: () => endRecording(null),
-    /** Passes `level` (0 to 1) to the active recording's `onLevel`. */
-    emitLevel: level => state.activeRecording?.onLevel?.(level),
+    /** Sets how long the microphone of a later recording takes to open. */
+    setStartupDelay(delayMs) {
+      state.startupDelayMs = delayMs;
+    },
     /** Sets the size of later files; 0 gives an empty file. Recording N is filled with byte N. */
     setFileBytes(byteCount) {
       state.fileBytes = byteCount;

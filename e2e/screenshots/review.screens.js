@@ -2,6 +2,7 @@ import {createReviewItem, START_MS} from '../../dev/testing/recordBuilders';
 import {formatDatetime} from '../../src/domain/time';
 import {expect, test} from '../support';
 import {getButton} from '../support/lessonSteps';
+import {waitForSpeech} from '../support/recordingSteps';
 import {getGradeButton, gradeReviewItem} from '../support/reviewSteps';
 
 const PRACTISED_FIELDS = {state: 'review', reps: 4, intervalDays: 3.2};
@@ -31,8 +32,7 @@ test('review items', async ({app, page, captureScreen}) => {
   await getButton(page, 'Record').waitFor();
   await captureScreen('review-production');
   await getButton(page, 'Record').click();
-  await getButton(page, 'Stop recording').waitFor();
-  await page.waitForTimeout(700);
+  await waitForSpeech(page);
   await getButton(page, 'Reveal').click();
   await expect(getButton(page, 'Your take')).toBeVisible();
   await captureScreen('review-production-revealed');

@@ -1,9 +1,7 @@
 import {expect} from '@playwright/test';
 import {buildDialogueTurns} from '../../src/domain/dialogue';
 import {getButton} from './lessonSteps';
-
-/** Includes the time that the browser takes to open the microphone. */
-const RECORDING_DURATION_MS = 2000;
+import {waitForSpeech} from './recordingSteps';
 
 /** Goes from Home to the dialogue of `unit`, whose lessons must be done. */
 export async function openDialogue(page, unit) {
@@ -26,8 +24,7 @@ export async function selectRole(page, dialogue, roleIndex) {
 /** Records the current reply, and waits for the comparison. */
 export async function recordReply(page) {
   await getButton(page, 'Record').click();
-  await expect(getButton(page, 'Stop recording')).toBeVisible();
-  await page.waitForTimeout(RECORDING_DURATION_MS);
+  await waitForSpeech(page);
   await getButton(page, 'Stop recording').click();
   await expect(getButton(page, 'Play your take')).toBeVisible();
 }

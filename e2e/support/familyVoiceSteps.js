@@ -1,8 +1,7 @@
 import {expect} from '@playwright/test';
 import {listWordUtterances} from '../../src/domain/courseAudio';
 import {getButton, getManifestLessonWords} from './lessonSteps';
-
-const RECORDING_DURATION_MS = 700;
+import {waitForSpeech} from './recordingSteps';
 
 /** Returns a button of the relative's screens by the English half of its label. */
 export function getBilingualButton(page, englishLabel) {
@@ -28,8 +27,7 @@ export async function selectLesson(page, lesson) {
 /** Records the current prompt, and waits until it is stored. */
 export async function recordPrompt(page) {
   await getBilingualButton(page, 'Record').click();
-  await expect(page.getByText('Recording now')).toBeVisible();
-  await page.waitForTimeout(RECORDING_DURATION_MS);
+  await waitForSpeech(page);
   await getBilingualButton(page, 'Stop').click();
   await expect(page.getByText('Recorded', {exact: true})).toBeVisible();
 }

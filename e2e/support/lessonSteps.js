@@ -1,6 +1,5 @@
 import {expect} from '@playwright/test';
-
-const RECORDING_DURATION_MS = 700;
+import {waitForSpeech} from './recordingSteps';
 
 export function getButton(page, name) {
   return page.getByRole('button', {name, exact: true});
@@ -26,8 +25,7 @@ async function skipSpeakerFormQuestion(page) {
 /** Goes from a Present card to the two waveforms, with a real recording. */
 export async function recordImitation(page) {
   await getButton(page, 'Say it').click();
-  await expect(getButton(page, 'Stop recording')).toBeVisible();
-  await page.waitForTimeout(RECORDING_DURATION_MS);
+  await waitForSpeech(page);
   await getButton(page, 'I’ve said it').click();
   await expect(getButton(page, 'Play your take')).toBeVisible();
 }

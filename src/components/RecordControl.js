@@ -2,15 +2,16 @@ import {StyleSheet, View} from 'react-native';
 
 import {spacing} from '../config/theme';
 import AppText from './AppText';
+import LiveWaveform from './LiveWaveform';
 import SpeakerButton from './SpeakerButton';
 import useAnnouncement from './useAnnouncement';
-import Waveform from './Waveform';
 
-const LIVE_BAR_COUNT = 24;
 const FAILURE_TEXT = 'That didn’t record. Try again.';
+const STATUS_CAPTIONS = {starting: 'One moment…', failed: FAILURE_TEXT};
 
 /**
- * The round record button, with the live waveform or a caption below it.
+ * The round record button, with the live waveform or a caption below it. It is
+ * disabled until the microphone has opened.
  * @param {object} props
  * @param {ReturnType<import('../store/useRecorder').useRecorder>} props.recorder
  * @param {() => void} props.onRecord Calls `recorder.startRecording`.
@@ -26,7 +27,6 @@ export default function RecordControl({
   const isRecording = recorder.status === 'recording';
   const hasFailed = recorder.status === 'failed';
   useAnnouncement(hasFailed && FAILURE_TEXT);
-  const liveLevels = [...Array(LIVE_BAR_COUNT).fill(0), ...recorder.levels];
 
   return (
     <View style={styles.container}>
@@ -36,14 +36,14 @@ export default function RecordControl({
         icon={isRecording ? 'stop' : 'microphone'}
         label={isRecording ? 'Stop recording' : 'Record'}
         status={isRecording ? 'playing' : 'idle'}
+        disabled={recorder.status === 'starting'}
         onPress={isRecording ? recorder.stopRecording : onRecord}
       />
       <View style={styles.feedback}>
         {isRecording ? (
-          <Waveform
-            color="coral"
+          <LiveWaveform
             height={32}
-            levels={liveLevels.slice(-LIVE_BAR_COUNT)}
+            levels={recorder.levels}
             style={styles.waveform}
           />
         ) : (
@@ -51,7 +51,7 @@ export default function RecordControl({
             centered
             variant={hasFailed ? 'captionStrong' : 'caption'}
             color={hasFailed ? 'errorText' : 'textMuted'}>
-            {hasFailed ? FAILURE_TEXT : caption}
+            {STATUS_CAPTIONS[recorder.status] ?? caption}
           </AppText>
         )}
       </View>

@@ -71,9 +71,10 @@ export default function SpeakingQuestion({
     );
   }
 
+  const attemptPhase = recorder.isActive ? 'recording' : 'prompt';
   return (
     <StepLayout
-      phase={isRevealed ? 'answer' : recorder.status}
+      phase={isRevealed ? 'answer' : attemptPhase}
       footer={
         isRevealed ? (
           gradeControls

@@ -11,19 +11,22 @@ const BAR_WIDTH = 4;
  * @param {number[]} props.levels Any number of levels, on any scale.
  * @param {import('../config/theme').ColorName} [props.color]
  * @param {number} [props.barCount]
+ * @param {number} [props.minimumPeakLevel] No lower level gets the full height.
  * @param {number} [props.height]
  */
 export default function Waveform({
   levels,
   color = 'primary',
   barCount = 24,
+  minimumPeakLevel,
   height = 44,
   style,
 }) {
   const {colors} = useTheme();
+  const barLevels = resampleLevels(levels, barCount, minimumPeakLevel);
   return (
     <View aria-hidden style={[styles.waveform, {height}, style]}>
-      {resampleLevels(levels, barCount).map((level, index) => (
+      {barLevels.map((level, index) => (
         <View
           key={index}
           style={[

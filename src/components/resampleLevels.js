@@ -3,9 +3,10 @@
  * `levels`, relative to the highest level. Silence and no levels give zeros.
  * @param {number[]} levels Non-negative, on any scale.
  * @param {number} barCount
+ * @param {number} [minimumPeakLevel] Replaces a highest level that is below it.
  */
-export default function resampleLevels(levels, barCount) {
-  const maxLevel = Math.max(0, ...levels);
+export default function resampleLevels(levels, barCount, minimumPeakLevel = 0) {
+  const maxLevel = Math.max(minimumPeakLevel, ...levels);
   return Array.from({length: barCount}, (_, barIndex) => {
     const start = Math.floor((barIndex * levels.length) / barCount);
     const end = Math.floor(((barIndex + 1) * levels.length) / barCount);

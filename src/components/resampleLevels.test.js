@@ -18,3 +18,7 @@ test.each([[[]], [[0, 0, 0]]])(
     expect(resampleLevels(levels, 2)).toEqual([0, 0]);
   },
 );
+
+test('resampleLevels scales levels below minimumPeakLevel to that level', () => {
+  expect(resampleLevels([1, 2], 2, 8)).toEqual([0.125, 0.25]);
+});

@@ -203,6 +203,30 @@ describe('role-play', () => {
     ]);
   });
 
+  test('"Reveal" before the microphone has opened cancels the recording', async () => {
+    const {adapters} = await startRolePlay('Host');
+    adapters.audioRecorder.setStartupDelay(2000);
+    await pressControl('Record');
+
+    await pressControl('Reveal');
+
+    expect(adapters.audioRecorder.isRecording()).toBe(false);
+    expect(screen.getByText(FIRST_REPLY)).toBeOnTheScreen();
+  });
+
+  test('a call during "Try again" returns to the earlier recording', async () => {
+    const {adapters} = await startRolePlay('Host');
+    await recordReply();
+    await pressControl('Try again');
+
+    adapters.audioRecorder.interruptRecording();
+    await advanceTime(0);
+
+    expect(
+      screen.getByRole('button', {name: 'Play your take'}),
+    ).toBeOnTheScreen();
+  });
+
   test('only the latest recording is kept, and it belongs to no word', async () => {
     const {adapters} = await startRolePlay('Host');
     await recordReply();

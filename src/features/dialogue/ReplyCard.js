@@ -25,7 +25,7 @@ export default function ReplyCard({line, reply, onLayout}) {
   useAnnouncement(isRevealed ? line.romanized : `Your turn: ${line.english}`);
 
   function renderControls() {
-    if (isRevealed && (!reply.isAttemptPending || recorder.isDenied)) {
+    if (isRevealed && recorder.status === 'idle') {
       return recording ? (
         <RecordingComparison utterance={line} recording={recording} />
       ) : (

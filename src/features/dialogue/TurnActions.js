@@ -10,15 +10,11 @@ import ButtonRow from '../../components/ButtonRow';
  * @param {() => void} props.onContinue
  */
 export default function TurnActions({reply, continueLabel, onContinue}) {
-  const isRecording = reply?.recorder.status === 'recording';
+  const isRecording = reply?.recorder.isActive;
 
   if (reply && !reply.isRevealed) {
     return (
-      <Button
-        icon="eye-outline"
-        label="Reveal"
-        onPress={isRecording ? reply.recorder.stopRecording : reply.revealLine}
-      />
+      <Button icon="eye-outline" label="Reveal" onPress={reply.revealLine} />
     );
   }
   return (

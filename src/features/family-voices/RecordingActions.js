@@ -10,12 +10,11 @@ import {LABELS} from './bilingualText';
  * Next without moving.
  */
 export default function RecordingActions({
-  isRecording,
+  recorder,
   hasRecording,
   isFirst,
   isLast,
   onRecord,
-  onStop,
   onListen,
   onPrevious,
   onNext,
@@ -36,8 +35,14 @@ export default function RecordingActions({
       ];
 
   function getMainAction() {
-    if (isRecording) {
-      return {label: LABELS.stop, icon: 'stop', fill: 'gold', onPress: onStop};
+    if (recorder.isActive) {
+      return {
+        label: LABELS.stop,
+        icon: 'stop',
+        fill: 'gold',
+        disabled: recorder.status === 'starting',
+        onPress: recorder.stopRecording,
+      };
     }
     if (hasRecording) {
       const label = isLast ? LABELS.finish : LABELS.next;
@@ -55,7 +60,7 @@ export default function RecordingActions({
           <BilingualButton
             key={action.label.english}
             {...action}
-            disabled={isRecording || action.disabled}
+            disabled={recorder.isActive || action.disabled}
           />
         ))}
       </View>

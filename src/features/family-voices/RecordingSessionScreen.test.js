@@ -96,10 +96,11 @@ describe('recording', () => {
 
   test('the cue to speak waits for the microphone’s first level', async () => {
     const {adapters} = await openFirstPrompt();
+    adapters.audioRecorder.setStartupDelay(1000);
     await pressControl(/Record$/);
     expect(screen.getByText('One moment')).toBeOnTheScreen();
 
-    act(() => adapters.audioRecorder.emitLevel(0.1));
+    await advanceTime(1000);
 
     expect(screen.getByText('Recording now')).toBeOnTheScreen();
   });

@@ -1,14 +1,12 @@
 import {StyleSheet, View} from 'react-native';
 
+import LiveWaveform from '../../components/LiveWaveform';
 import useAnnouncement from '../../components/useAnnouncement';
 import useIsShortScreen from '../../components/useIsShortScreen';
 import Waveform from '../../components/Waveform';
 import {useAppStore} from '../../store/AppContext';
 import BilingualLabel from './BilingualLabel';
 import {MESSAGES} from './bilingualText';
-
-const BAR_COUNT = 24;
-const SILENCE = Array(BAR_COUNT).fill(0);
 
 const APPEARANCES = {
   idle: {text: MESSAGES.pressRecord, color: 'text', barColor: 'border'},
@@ -28,10 +26,6 @@ const APPEARANCES = {
 };
 
 function getStatus({recorder, recording, playback}) {
-  // The microphone is live only from its first level; earlier speech is lost.
-  if (recorder.status === 'recording' && recorder.levels.length === 0) {
-    return 'starting';
-  }
   if (recorder.status !== 'idle' || !recording) {
     return recorder.status;
   }
@@ -51,10 +45,11 @@ export default function RecordingStatus({recorder, recording}) {
   const isShortScreen = useIsShortScreen();
   const status = getStatus({recorder, recording, playback});
   const {text, color, barColor} = APPEARANCES[status];
-  const levels =
-    recorder.status === 'recording'
-      ? [...SILENCE, ...recorder.levels].slice(-BAR_COUNT)
-      : (recording?.peaks ?? SILENCE);
+  const waveformProps = {
+    color: barColor,
+    height: isShortScreen ? 20 : 44,
+    style: styles.waveform,
+  };
   // Speech during a recording or its playback would cover the voice.
   useAnnouncement(
     (status === 'failed' || status === 'playbackFailed') && text.english,
@@ -62,12 +57,11 @@ export default function RecordingStatus({recorder, recording}) {
 
   return (
     <View accessible style={styles.container}>
-      <Waveform
-        levels={levels}
-        color={barColor}
-        height={isShortScreen ? 20 : 44}
-        style={styles.waveform}
-      />
+      {recorder.isActive ? (
+        <LiveWaveform levels={recorder.levels} {...waveformProps} />
+      ) : (
+        <Waveform levels={recording?.peaks ?? []} {...waveformProps} />
+      )}
       <BilingualLabel
         text={text}
         color={color}

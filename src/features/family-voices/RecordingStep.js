@@ -54,12 +54,11 @@ export default function RecordingStep({
       }
       footer={
         <RecordingActions
-          isRecording={recorder.status === 'recording'}
+          recorder={recorder}
           hasRecording={recording !== null}
           isFirst={promptIndex === 0}
           isLast={promptIndex === prompts.length - 1}
           onRecord={recordPrompt}
-          onStop={recorder.stopRecording}
           onListen={() => playClips([createRecordingClip(recording)])}
           onPrevious={() => onChangeIndex(promptIndex - 1)}
           onNext={() => onChangeIndex(promptIndex + 1)}

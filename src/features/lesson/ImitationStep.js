@@ -11,6 +11,12 @@ import ImitationPanel from './ImitationPanel';
 import ImitationVerdict from './ImitationVerdict';
 import UnrecordedImitation from './UnrecordedImitation';
 
+const IDLE_BADGE = {icon: 'microphone', label: 'Your turn'};
+const BADGES_BY_STATUS = {
+  starting: {icon: 'microphone', label: 'Get ready'},
+  recording: {tone: 'error', icon: 'record', label: 'Recording. Say it now'},
+};
+
 /**
  * The "Say it" step. It starts recording on mount, then plays the recording and
  * the reference clip.
@@ -22,7 +28,6 @@ import UnrecordedImitation from './UnrecordedImitation';
  */
 export default function ImitationStep({word, form, onDone, onSkip}) {
   const {recorder, recording, captureRecording} = useWordRecorder(word, form);
-  const isRecording = recorder.status === 'recording';
   const hasFailed = recorder.status === 'failed';
 
   const handleMount = useEffectEvent(captureRecording);
@@ -45,7 +50,7 @@ export default function ImitationStep({word, form, onDone, onSkip}) {
     );
   }
 
-  if (recording && !isRecording) {
+  if (recording && !recorder.isActive) {
     return (
       <StepLayout
         phase="comparison"
@@ -69,8 +74,13 @@ export default function ImitationStep({word, form, onDone, onSkip}) {
     );
   }
 
-  const mainButton = isRecording ? (
-    <Button icon="stop" label="I’ve said it" onPress={recorder.stopRecording} />
+  const mainButton = recorder.isActive ? (
+    <Button
+      icon="stop"
+      label="I’ve said it"
+      disabled={recorder.status === 'starting'}
+      onPress={recorder.stopRecording}
+    />
   ) : (
     <Button
       icon="microphone"
@@ -80,7 +90,7 @@ export default function ImitationStep({word, form, onDone, onSkip}) {
   );
   return (
     <StepLayout
-      phase={recorder.status}
+      phase={recorder.isActive ? 'recording' : 'prompt'}
       footer={
         <>
           {skipButton}
@@ -88,11 +98,7 @@ export default function ImitationStep({word, form, onDone, onSkip}) {
         </>
       }>
       <ImitationPanel word={word} form={form}>
-        <Badge
-          tone={isRecording ? 'error' : 'info'}
-          icon={isRecording ? 'record' : 'microphone'}
-          label={isRecording ? 'Recording. Say it now' : 'Your turn'}
-        />
+        <Badge {...(BADGES_BY_STATUS[recorder.status] ?? IDLE_BADGE)} />
         <RecordControl recorder={recorder} onRecord={captureRecording} />
       </ImitationPanel>
     </StepLayout>

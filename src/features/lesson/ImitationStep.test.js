@@ -19,6 +19,18 @@ test('the microphone is not requested before the first "Say it"', async () => {
   expect(adapters.audioRecorder.getPromptCount()).toBe(1);
 });
 
+test('the cue to speak waits until the microphone has opened', async () => {
+  const {adapters} = await openLesson('hello');
+  adapters.audioRecorder.setStartupDelay(1000);
+  await pressControl('Say it');
+  expect(screen.getByText('One moment…')).toBeOnTheScreen();
+  expect(screen.getByRole('button', {name: 'I’ve said it'})).toBeDisabled();
+
+  await advanceTime(1000);
+
+  expect(screen.getByText('Recording. Say it now')).toBeOnTheScreen();
+});
+
 test('a recording plays, followed by the reference clip', async () => {
   const device = await openLesson('hello');
 

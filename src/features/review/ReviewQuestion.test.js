@@ -133,6 +133,16 @@ test('Reveal during a recording keeps the recording', async () => {
   expect(screen.getByRole('button', {name: 'Your take'})).toBeOnTheScreen();
 });
 
+test('Reveal before the microphone has opened cancels the recording', async () => {
+  const {adapters} = await openReview([{wordId: 'tea', skill: 'produce'}]);
+  adapters.audioRecorder.setStartupDelay(2000);
+
+  await pressControls('Record', 'Reveal');
+
+  expect(adapters.audioRecorder.isRecording()).toBe(false);
+  expect(screen.queryByRole('button', {name: 'Your take'})).toBeNull();
+});
+
 test('Record tapped twice keeps recording', async () => {
   const {adapters} = await openReview([{wordId: 'tea', skill: 'produce'}]);
 

@@ -39,7 +39,7 @@ export default function RecordingCard({word}) {
   return (
     <Card style={styles.card}>
       <SectionLabel>Your recording</SectionLabel>
-      {recording && recorder.status !== 'recording' && (
+      {recording && !recorder.isActive && (
         <SavedRecording recording={recording} />
       )}
       <RecordAction
