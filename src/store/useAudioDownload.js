@@ -4,11 +4,12 @@ import {useAppStore} from './AppContext';
 
 /**
  * Downloads the missing audio of `utterances`, which must be a stable array.
- * Until it succeeds, a change of connection starts a new attempt.
+ * Until it succeeds, a change of connection starts a new attempt. The status is
+ * `verifying` while cached clips are checked, which is too brief to show.
  *
  * @param {import('../domain/types').Utterance[]} utterances
  * @returns {{
- *   status: 'downloading' | 'ready' | 'offline' | 'failed',
+ *   status: 'verifying' | 'downloading' | 'ready' | 'offline' | 'failed',
  *   progress: number,
  *   retryDownload: () => void,
  * }}
@@ -16,6 +17,9 @@ import {useAppStore} from './AppContext';
 export default function useAudioDownload(utterances) {
   const downloadAudio = useAppStore(state => state.downloadAudio);
   const isConnected = useAppStore(state => state.isConnected);
+  const isCached = useAppStore(({cachedAudioKeys}) =>
+    utterances.every(({audioKey}) => cachedAudioKeys.has(audioKey)),
+  );
   const [status, setStatus] = useState('downloading');
   const [progress, setProgress] = useState(0);
   const [attemptCount, retryDownload] = useReducer(count => count + 1, 1);
@@ -37,5 +41,6 @@ export default function useAudioDownload(utterances) {
     return () => controller.abort();
   }, [attemptCount, downloadAudio, isConnected, isReady, utterances]);
 
-  return {status, progress, retryDownload};
+  const isVerifying = status === 'downloading' && isCached;
+  return {status: isVerifying ? 'verifying' : status, progress, retryDownload};
 }

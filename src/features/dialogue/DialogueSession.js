@@ -1,8 +1,8 @@
 import {useState} from 'react';
 
+import AudioDownloadScreen from '../../components/AudioDownloadScreen';
 import useAudioDownload from '../../store/useAudioDownload';
 import DialogueEnding from './DialogueEnding';
-import DownloadState from './DownloadState';
 import RolePlay from './RolePlay';
 import Transcript from './Transcript';
 
@@ -20,7 +20,13 @@ export default function DialogueSession({dialogue, onClose}) {
 
   if (download.status !== 'ready') {
     return (
-      <DownloadState dialogue={dialogue} download={download} onBack={onClose} />
+      <AudioDownloadScreen
+        noun="dialogue"
+        content={dialogue}
+        failureHint="After that it works offline."
+        download={download}
+        onBack={onClose}
+      />
     );
   }
   if (step === 'transcript') {

@@ -1,8 +1,6 @@
 import {useState} from 'react';
 
-import Button from '../../components/Button';
-import Screen from '../../components/Screen';
-import StateView from '../../components/StateView';
+import RemovedContentScreen from '../../components/RemovedContentScreen';
 import {useAppStore} from '../../store/AppContext';
 import LessonDownload from './LessonDownload';
 import LessonSession from './LessonSession';
@@ -15,14 +13,7 @@ export default function LessonScreen({navigation, route}) {
   const lesson = course.lessonsById.get(route.params.lessonId);
 
   if (!lesson) {
-    return (
-      <Screen footer={<Button label="Back" onPress={navigation.goBack} />}>
-        <StateView
-          title="This lesson has moved"
-          text="The course was just updated. Go back to find what’s next."
-        />
-      </Screen>
-    );
+    return <RemovedContentScreen onBack={navigation.goBack} />;
   }
   return sessionCourse ? (
     <LessonSession course={course} lesson={lesson} />
