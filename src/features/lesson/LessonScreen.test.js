@@ -98,6 +98,15 @@ test('Lesson complete names the outcome and the first review', async () => {
   expect(screen.getByText('10 min')).toBeOnTheScreen();
 });
 
+test('the display stays on until the lesson is complete', async () => {
+  const {adapters} = await openLesson('goodbye');
+  expect(adapters.keepAwake.isActive()).toBe(true);
+
+  await finishWord('Bye');
+
+  expect(adapters.keepAwake.isActive()).toBe(false);
+});
+
 test('the last lesson of a unit leads to its dialogue', async () => {
   await openLesson('no');
   await finishWord('No');
