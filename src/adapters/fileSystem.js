@@ -22,7 +22,10 @@ function deleteIfPresent(entry) {
   }
 }
 
-/** Writes `content` to the temporary file and renames it, so `path` is never partial. */
+/**
+ * Writes `content` to the temporary file and renames it, so `path` is never
+ * partial. The rename first deletes `path`, so a kill can leave it missing.
+ */
 async function writeFile(path, content) {
   const temporaryFile = prepareDestination(TEMPORARY_PATH);
   temporaryFile.write(content);

@@ -9,6 +9,7 @@ import {parseStoredValue} from './storedFormat';
 
 const RECORDING_DIRECTORY = 'recordings';
 const INDEX_PATH = `${RECORDING_DIRECTORY}/index.json`;
+const PREVIOUS_INDEX_PATH = `${RECORDING_DIRECTORY}/index.previous.json`;
 
 /**
  * Stores the learner's and the family's recordings. They have their own index
@@ -16,14 +17,30 @@ const INDEX_PATH = `${RECORDING_DIRECTORY}/index.json`;
  */
 export function createRecordingLibrary({fileSystem}) {
   const serialize = pLimit(1);
+  const hasFile = path => fileSystem.getSize(path) !== null;
 
   /** @returns {Promise<Recording[]>} */
   async function loadRecordings() {
-    if (fileSystem.getSize(INDEX_PATH) === null) {
+    const path = [INDEX_PATH, PREVIOUS_INDEX_PATH].find(hasFile);
+    if (path === undefined) {
       return [];
     }
-    const index = JSON.parse(await fileSystem.readText(INDEX_PATH));
+    const index = JSON.parse(await fileSystem.readText(path));
     return parseStoredValue(RECORDING_INDEX_FORMAT, index).recordings;
+  }
+
+  /**
+   * Replacing a file is a delete and then a rename, so a copy of the previous
+   * index exists until the new one does.
+   */
+  async function writeIndex(recordings) {
+    if (hasFile(INDEX_PATH)) {
+      const previousText = await fileSystem.readText(INDEX_PATH);
+      await fileSystem.writeText(PREVIOUS_INDEX_PATH, previousText);
+    }
+    const index = {schemaVersion: RECORDING_INDEX_FORMAT.version, recordings};
+    await fileSystem.writeText(INDEX_PATH, JSON.stringify(index));
+    await fileSystem.removeFile(PREVIOUS_INDEX_PATH);
   }
 
   /** Writes the new index, then removes the files that it no longer names. */
@@ -31,8 +48,7 @@ export function createRecordingLibrary({fileSystem}) {
     return serialize(async () => {
       const previousRecordings = await loadRecordings();
       const recordings = update(previousRecordings);
-      const index = {schemaVersion: RECORDING_INDEX_FORMAT.version, recordings};
-      await fileSystem.writeText(INDEX_PATH, JSON.stringify(index));
+      await writeIndex(recordings);
       const retainedRecordings = new Set(recordings);
       for (const recording of previousRecordings) {
         if (!retainedRecordings.has(recording)) {

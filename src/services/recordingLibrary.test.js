@@ -52,3 +52,40 @@ test('deleteRecordings removes the file', async () => {
 
   expect(fileSystem.getSize(recording.filePath)).toBeNull();
 });
+
+describe('a kill between the delete and the rename of a write', () => {
+  /** Makes the write numbered `writeNumber` delete its file and reject. */
+  async function saveWithInterruptedWrite({fileSystem, saveFile}, writeNumber) {
+    const {writeText} = fileSystem;
+    let writeCount = 0;
+    fileSystem.writeText = async (path, text) => {
+      writeCount += 1;
+      if (writeCount === writeNumber) {
+        await fileSystem.removeFile(path);
+        throw new Error(`write ${writeNumber}: killed`);
+      }
+      await writeText(path, text);
+    };
+    await expect(saveFile(200)).rejects.toThrow('killed');
+    fileSystem.writeText = writeText;
+  }
+
+  test.each([1, 2])('at write %d keeps the recordings', async writeNumber => {
+    const context = createLibrary();
+    const recordings = await context.saveFile(100);
+
+    await saveWithInterruptedWrite(context, writeNumber);
+
+    expect(await context.library.loadRecordings()).toEqual(recordings);
+  });
+
+  test('in two saves in a row keeps the recordings', async () => {
+    const context = createLibrary();
+    const recordings = await context.saveFile(100);
+    await saveWithInterruptedWrite(context, 2);
+
+    await saveWithInterruptedWrite(context, 1);
+
+    expect(await context.library.loadRecordings()).toEqual(recordings);
+  });
+});
