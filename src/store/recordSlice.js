@@ -35,10 +35,13 @@ export function createRecordSlice({set, get, adapters, services}) {
     set({record: storedRecord, hasProfile: true});
   }
 
-  /** Removes what a reset, an interrupted reset or an iOS reinstall leaves. */
+  /**
+   * Removes what a reset, an interrupted reset or an iOS reinstall leaves.
+   * Recordings stay: they have no other copy, and the record is also absent
+   * after AsyncStorage has discarded a database that it could not open.
+   */
   async function removeProfileData() {
     await adapters.tokenStore.deleteToken();
-    await recordingLibrary.deleteAllRecordings();
     await recordRepository.removeOtherSegments([]);
   }
 
@@ -87,6 +90,8 @@ export function createRecordSlice({set, get, adapters, services}) {
     async resetAllProgress() {
       await get().endSession();
       await serialize(async () => {
+        // In this order, a crash cannot pass recordings on to the next profile.
+        await retryWrite(recordingLibrary.deleteAllRecordings);
         await retryWrite(recordRepository.removeRecord);
         await removeProfileData().catch(logBackgroundError);
         set({
