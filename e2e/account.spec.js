@@ -155,6 +155,20 @@ test('100,000 logs round-trip through a restore and a backup', async ({
   expect(storedSnapshot.settings.autoplay).toBe(false);
 });
 
+test('a toast leaves the back button uncovered', async ({app, page}) => {
+  await app.open({progress: PROGRESS});
+  await createAccount(page, createCredentials());
+  await getButton(page, 'Settings').click();
+  await page.route('**/backup', route => route.abort());
+  await getRow(page, 'Back up now').click();
+  await waitForToast(page, 'There’s no connection');
+
+  await getButton(page, 'Back').click();
+
+  await expect(page.getByText('12 due')).toBeVisible();
+  await expect(getButton(page, 'Retry')).toBeVisible();
+});
+
 test('deleting the account frees its email and keeps the progress', async ({
   app,
   page,

@@ -1,10 +1,10 @@
 import {StyleSheet, View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
-import {columnLayout, spacing, useTheme} from '../config/theme';
+import {columnLayout, useTheme} from '../config/theme';
 import Button from './Button';
 import Notice from './Notice';
+import {useMessageTop} from './Screen';
 
 const VISIBILITY_MS = 4000;
 const RETRY_VISIBILITY_MS = 10000;
@@ -30,7 +30,7 @@ export function showToast({tone = 'success', title, text, onRetry}) {
 /** The host of toasts. Mount it once, after the navigator. */
 export default function AppToast() {
   const {shadows} = useTheme();
-  const insets = useSafeAreaInsets();
+  const top = useMessageTop();
 
   function renderToast({isVisible, type, text1, text2, props, hide}) {
     // The library keeps a hidden toast mounted, where screen readers find it.
@@ -69,7 +69,7 @@ export default function AppToast() {
 
   return (
     <Toast
-      topOffset={insets.top + spacing.sm}
+      topOffset={top}
       config={{success: renderToast, error: renderToast, info: renderToast}}
     />
   );

@@ -1,8 +1,13 @@
 import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {columnLayout, spacing, useTheme} from '../config/theme';
+import {columnLayout, sizes, spacing, useTheme} from '../config/theme';
 import ScreenFooter from './ScreenFooter';
+
+/** Returns the top of a message that floats over a screen, clear of the header's buttons. */
+export function useMessageTop() {
+  return useSafeAreaInsets().top + spacing.md + sizes.control + spacing.sm;
+}
 
 /**
  * The frame of a screen: safe areas, a fixed header, a body and a fixed footer
