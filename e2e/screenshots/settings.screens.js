@@ -28,3 +28,25 @@ test('a reminder without permission', async ({app, page, captureScreen}) => {
   await page.getByText('Notifications are off').scrollIntoViewIfNeeded();
   await captureScreen('settings-permissions');
 });
+
+test('denied permissions', async ({app, page, captureScreen}) => {
+  await app.open({progress: {}, microphone: 'denied'});
+  await page.evaluate(async () => {
+    const {audioRecorder, notifications} = window.previewAdapters;
+    notifications.setPromptAnswer('denied');
+    await audioRecorder.requestPermission();
+    // The app reads the permissions again when it returns to the foreground.
+    for (const value of ['hidden', 'visible']) {
+      Object.defineProperty(document, 'visibilityState', {
+        value,
+        configurable: true,
+      });
+      document.dispatchEvent(new Event('visibilitychange'));
+    }
+  });
+  await getButton(page, 'Settings').click();
+  await getRow(page, 'Daily reminder', 'switch').click();
+  await expect(getButton(page, 'Open phone settings')).toHaveCount(2);
+  await getButton(page, 'Open phone settings').last().scrollIntoViewIfNeeded();
+  await captureScreen('settings-permissions-denied');
+});

@@ -37,9 +37,14 @@ export function createSettingsSlice({set, get, adapters}) {
       }
     },
 
-    /** Asks for the notification permission, then turns the reminder on. */
+    /** Asks for the notification permission, then turns the reminder on. It never rejects. */
     async enableReminder() {
-      set({notificationPermission: await notifications.requestPermission()});
+      try {
+        set({notificationPermission: await notifications.requestPermission()});
+      } catch (error) {
+        // Settings then offers the prompt again.
+        logBackgroundError(error);
+      }
       await get().updateSettings({reminderOn: true});
     },
 

@@ -29,7 +29,7 @@ export default function PermissionNotices() {
           announced
           icon="bell-off-outline"
           title="Notifications are off"
-          text="Allow them for Bolbol to get your reminder."
+          text="Allow them to get your reminder."
           actions={
             notificationPermission === 'denied' ? (
               systemSettingsButton
@@ -48,7 +48,7 @@ export default function PermissionNotices() {
         <Notice
           icon="microphone-off"
           title="The microphone is off"
-          text="Allow it for Bolbol to hear yourself back."
+          text="Allow it to record yourself and listen back."
           actions={systemSettingsButton}
         />
       )}

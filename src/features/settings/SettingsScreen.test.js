@@ -110,6 +110,21 @@ describe('the daily reminder', () => {
     expect(device.adapters.notifications.getPromptCount()).toBe(1);
   });
 
+  test('offers the system prompt again after the request fails', async () => {
+    const device = await openSettings();
+    const error = new Error('channel "reminders" was not created');
+    jest
+      .spyOn(device.adapters.notifications, 'requestPermission')
+      .mockRejectedValue(error);
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+
+    await pressControl(/^Daily reminder/, 'switch');
+
+    expect(
+      screen.getByRole('button', {name: 'Allow notifications'}),
+    ).toBeEnabled();
+  });
+
   test('fires once on Tuesday at 19:00 after 3 opens on Monday at 20:00 with 0 due', async () => {
     const tuesdayMorningMs = new Date(2027, 2, 9, 8).getTime();
     const notifications = createFakeNotifications({permission: 'granted'});
