@@ -12,7 +12,11 @@ import {getLocalDate} from './time';
  * @property {string | null} lastBackupAt Null for a phone without a backup link.
  */
 
-/** @typedef {ProgressSummary & {revision: string}} BackupSummary */
+/**
+ * `isOnPhone` is true when the phone is known to have all of the backup's progress.
+ *
+ * @typedef {ProgressSummary & {revision: string, isOnPhone?: boolean}} BackupSummary
+ */
 
 /** @typedef {'phone' | 'backup'} ProgressSource */
 
@@ -75,8 +79,32 @@ export function summarizeBackup({snapshot, revision, lastBackupAt}) {
   };
 }
 
-/** @returns {ProgressSource} The source with the newer `lastBackupAt`; the backup on a tie. */
-export function selectNewerSource({backupLink}, backupSummary) {
+/** Returns whether `snapshot` has every lesson completion, log and star of `otherSnapshot`. */
+export function containsProgress(snapshot, otherSnapshot) {
+  const progressKeys = new Set(listProgressKeys(snapshot));
+  return listProgressKeys(otherSnapshot).every(key => progressKeys.has(key));
+}
+
+function listProgressKeys({lessonProgress, reviewLogs, starredWordIds}) {
+  return [
+    ...lessonProgress.map(entry => `${entry.lessonId} ${entry.completedAt}`),
+    ...reviewLogs.map(log => `log ${log.id}`),
+    ...starredWordIds.map(wordId => `star ${wordId}`),
+  ];
+}
+
+/**
+ * Returns the source with the newer `lastBackupAt`, or the backup on a tie. A
+ * phone that has continued from the backup is newer even without a link to it,
+ * as after a lost upload response or a sign-out.
+ *
+ * @returns {ProgressSource}
+ */
+export function selectNewerSource(record, backupSummary) {
+  if (backupSummary.isOnPhone && hasChangesSinceBackup(record)) {
+    return 'phone';
+  }
+  const {backupLink} = record;
   const isPhoneNewer =
     backupLink !== null &&
     Date.parse(backupLink.lastBackupAt) >
@@ -101,7 +129,7 @@ export function needsSecondConfirmation(record, backupSummary, keptSource) {
   );
 }
 
-function hasHigherCount(summary, otherSummary) {
+export function hasHigherCount(summary, otherSummary) {
   return (
     summary.lessonCount > otherSummary.lessonCount ||
     summary.reviewCount > otherSummary.reviewCount

@@ -1,6 +1,14 @@
 import {createFakeManifest} from '../../dev/fakeApi';
-import {createRecord} from '../../dev/testing/recordBuilders';
-import {needsSecondConfirmation, selectNewerSource} from './backup';
+import {
+  createRecord,
+  createTestSnapshot,
+  START_MS,
+} from '../../dev/testing/recordBuilders';
+import {
+  containsProgress,
+  needsSecondConfirmation,
+  selectNewerSource,
+} from './backup';
 
 const EARLIER = '2027-03-08T09:00:00Z';
 const LATER = '2027-03-09T09:00:00.5Z';
@@ -25,7 +33,39 @@ function createSummary(overrides) {
   };
 }
 
+describe('containsProgress', () => {
+  const createSnapshot = options =>
+    createTestSnapshot(createFakeManifest(), {doneLessonCount: 1, ...options});
+
+  test('is true for a snapshot with further logs', () => {
+    expect(
+      containsProgress(
+        createSnapshot({logCount: 3}),
+        createSnapshot({logCount: 2}),
+      ),
+    ).toBe(true);
+  });
+
+  test.each([
+    ['a log', {logCount: 1}],
+    ['a star', {starredWordIds: ['tea']}],
+    ['another completion of the same lesson', {completedAtMs: START_MS + 1}],
+  ])('is false for a snapshot that lacks %s', (_description, options) => {
+    expect(containsProgress(createSnapshot(), createSnapshot(options))).toBe(
+      false,
+    );
+  });
+});
+
 describe('selectNewerSource', () => {
+  test('selects a phone that has continued from the backup', () => {
+    const record = {...createLinkedRecord(), changeCount: 99};
+
+    expect(selectNewerSource(record, createSummary({isOnPhone: true}))).toBe(
+      'phone',
+    );
+  });
+
   test('selects a backup that is newer than the phone’s', () => {
     expect(selectNewerSource(createLinkedRecord(), createSummary())).toBe(
       'backup',

@@ -1,5 +1,11 @@
 import pLimit from 'p-limit';
-import {linkBackup, summarizeBackup} from '../domain/backup';
+import {
+  containsProgress,
+  hasHigherCount,
+  linkBackup,
+  summarizeBackup,
+  summarizeRecord,
+} from '../domain/backup';
 import {hasProgress} from '../domain/learnerRecord';
 import {BackupError} from '../services/backupError';
 import {
@@ -8,7 +14,6 @@ import {
   parseSnapshot,
 } from '../services/snapshot';
 import {captureSession} from './captureSession';
-import {logBackgroundError} from './logBackgroundError';
 
 /** @typedef {import('../domain/backup').BackupSummary} BackupSummary */
 
@@ -59,9 +64,14 @@ export function createBackupSlice(context) {
     }
     const snapshot = await readSnapshot(record);
     const revision = replacedRevision ?? record.backupLink?.revision ?? null;
-    const receipt = await session.sendRequest(token =>
-      apiClient.uploadBackup(token, snapshot, revision),
-    );
+    const receipt = await session
+      .sendRequest(token => apiClient.uploadBackup(token, snapshot, revision))
+      .catch(async error => {
+        if (error.code === 'backup_conflict') {
+          error.details = await completeSummary(session, error.details);
+        }
+        throw error;
+      });
     // The link holds the uploaded `changeCount`, so a later grade stays pending.
     await get().updateRecord(currentRecord => {
       session.assertCurrent();
@@ -76,6 +86,23 @@ export function createBackupSlice(context) {
       throw new BackupError('backup_not_found', 'the account has no backup');
     }
     return {...backup, snapshot: parseSnapshot(backup.snapshot)};
+  }
+
+  /** @returns {Promise<BackupSummary>} */
+  async function compareBackup(session) {
+    const backup = await downloadBackup(session);
+    const isOnPhone = await readSnapshot(get().record).then(
+      snapshot => containsProgress(snapshot, backup.snapshot),
+      () => false,
+    );
+    return {...summarizeBackup(backup), isOnPhone};
+  }
+
+  /** Adds `isOnPhone` to the server's `summary`, where it can be true and the download succeeds. */
+  async function completeSummary(session, summary) {
+    return hasHigherCount(summary, summarizeRecord(get().record))
+      ? summary
+      : compareBackup(session).catch(() => summary);
   }
 
   async function replaceRecord(session, {revision, changeCount}) {
@@ -107,7 +134,7 @@ export function createBackupSlice(context) {
       record.settings.reminderOn &&
       notificationPermission === 'undetermined'
     ) {
-      get().enableReminder().catch(logBackgroundError);
+      get().enableReminder();
     }
   }
 
@@ -127,9 +154,7 @@ export function createBackupSlice(context) {
 
     /** @returns {Promise<BackupSummary>} Of a backup that this app can restore. */
     fetchBackupSummary() {
-      return runOperation('download', async session =>
-        summarizeBackup(await downloadBackup(session)),
-      );
+      return runOperation('download', compareBackup);
     },
 
     /**

@@ -11,7 +11,7 @@ import {
   flushTasks,
   launchStore,
 } from '../../dev/testing/testDevice';
-import {hasChangesSinceBackup} from '../domain/backup';
+import {hasChangesSinceBackup, selectNewerSource} from '../domain/backup';
 import {countReviewLogs} from '../domain/learnerRecord';
 
 const DELAY_MS = 5000;
@@ -132,6 +132,29 @@ describe('backUpNow', () => {
 
     await expect(getState().backUpNow()).rejects.toMatchObject({
       code: 'backup_conflict',
+    });
+  });
+
+  test('preselects the phone after a lost response and a later grade', async () => {
+    const {getState} = await launchSignedIn();
+    await backUpWithLostResponse(getState);
+    await gradeFirstItem(getState);
+
+    const error = await getState()
+      .backUpNow()
+      .catch(conflict => conflict);
+
+    expect(selectNewerSource(getState().record, error.details)).toBe('phone');
+  });
+
+  test('reports a conflict with a backup that this app cannot open', async () => {
+    const {device, getState} = await launchSignedIn();
+    const snapshot = createTestSnapshot(device.manifest, {doneLessonCount: 1});
+    device.api.setBackup(CREDENTIALS.email, {...snapshot, schemaVersion: 99});
+
+    await expect(getState().backUpNow()).rejects.toMatchObject({
+      code: 'backup_conflict',
+      details: {lessonCount: 1},
     });
   });
 
