@@ -15,6 +15,11 @@ import {createTokenStore} from './tokenStore';
 
 /** Creates the adapters for a phone. Call it once, since it sets the process's audio mode. */
 export function createDeviceAdapters() {
+  if (!API_URL) {
+    throw new Error(
+      'EXPO_PUBLIC_API_URL is not set, expected the server URL; "npm run dev" sets it',
+    );
+  }
   const lifecycle = createLifecycle();
   const audioSession = createAudioSession();
   const audioPlayer = createAudioPlayer({audioSession, lifecycle});

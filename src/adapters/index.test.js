@@ -1,7 +1,12 @@
 import {createFakeAdapters} from '../../dev/fakes';
 import {resetDevice} from '../../dev/fakes/libraries/expoAudio/device';
+import * as apiConfig from '../config/api';
 import {createDeviceAdapters} from '.';
 
+jest.mock('../config/api', () => ({
+  __esModule: true,
+  API_URL: 'http://127.0.0.1:8080',
+}));
 jest.mock('expo-audio', () => require('../../dev/fakes/libraries/expoAudio'));
 jest.mock('expo-notifications', () =>
   require('../../dev/fakes/libraries/expoNotifications'),
@@ -26,4 +31,12 @@ test('the fakes have every method of the device adapters', () => {
   expect(listMethodPaths(createFakeAdapters())).toEqual(
     expect.arrayContaining(devicePaths),
   );
+});
+
+test('createDeviceAdapters names the variable when the API URL is missing', () => {
+  const property = jest.replaceProperty(apiConfig, 'API_URL', undefined);
+
+  expect(createDeviceAdapters).toThrow('EXPO_PUBLIC_API_URL is not set');
+
+  property.restore();
 });
