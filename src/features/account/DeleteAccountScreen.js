@@ -10,10 +10,10 @@ import Notice from '../../components/Notice';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
 import SwitchRow from '../../components/SwitchRow';
+import useIsShortScreen from '../../components/useIsShortScreen';
 import {useAppStore} from '../../store/AppContext';
 import ResetDialog from './ResetDialog';
 import {useAccountAction} from './useAccountAction';
-import {useIsShortWindow} from './useIsShortWindow';
 
 export default function DeleteAccountScreen({navigation}) {
   const email = useAppStore(state => state.record.account?.email);
@@ -21,7 +21,7 @@ export default function DeleteAccountScreen({navigation}) {
   const [shouldResetProgress, setShouldResetProgress] = useState(false);
   const [isConfirming, setIsConfirming] = useState(false);
   const {isPending, runAction} = useAccountAction();
-  const isShortWindow = useIsShortWindow();
+  const isShortScreen = useIsShortScreen();
   const closeDialog = () => setIsConfirming(false);
 
   function startDeletion() {
@@ -49,7 +49,7 @@ export default function DeleteAccountScreen({navigation}) {
           onPress={() => setIsConfirming(true)}
         />
       }>
-      {!isShortWindow && <Mascot pose="asleep" style={styles.mascot} />}
+      {!isShortScreen && <Mascot pose="asleep" style={styles.mascot} />}
       <Notice
         tone="error"
         announced={false}

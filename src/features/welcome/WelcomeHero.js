@@ -7,6 +7,7 @@ import Bubble from '../../components/Bubble';
 import {useIsLargeText} from '../../components/FontScaleContext';
 import Mascot from '../../components/Mascot';
 import Skyline from '../../components/Skyline';
+import useIsShortScreen from '../../components/useIsShortScreen';
 import {radii, spacing, useTheme} from '../../config/theme';
 
 /** The mascot and the app's name on a sky that fills the free height. */
@@ -14,7 +15,8 @@ export default function WelcomeHero() {
   const {colors} = useTheme();
   const insets = useSafeAreaInsets();
   const {height} = useWindowDimensions();
-  const isShort = useIsLargeText() || height < 700;
+  const isShortScreen = useIsShortScreen();
+  const isCompact = useIsLargeText() || isShortScreen;
 
   return (
     <LinearGradient
@@ -23,11 +25,11 @@ export default function WelcomeHero() {
         styles.sky,
         {
           paddingTop: insets.top,
-          paddingBottom: height * (isShort ? 0.07 : 0.16),
+          paddingBottom: height * (isCompact ? 0.07 : 0.16),
         },
       ]}>
       <Skyline style={styles.skyline} />
-      {!isShort && (
+      {!isCompact && (
         <Bubble fill="white" style={styles.greeting}>
           <AppText variant="heading" color="onAccent" maxFontSizeMultiplier={1}>
             ahlan!
@@ -38,7 +40,7 @@ export default function WelcomeHero() {
         </Bubble>
       )}
       <View style={styles.mascot}>
-        <Mascot outlined={false} size={height * (isShort ? 0.15 : 0.21)} />
+        <Mascot outlined={false} size={height * (isCompact ? 0.15 : 0.21)} />
       </View>
       <AppText variant="display" color="onAccent" maxFontSizeMultiplier={1}>
         bolbol

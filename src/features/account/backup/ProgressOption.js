@@ -6,8 +6,8 @@ import Card from '../../../components/Card';
 import {useIsLargeText} from '../../../components/FontScaleContext';
 import Icon from '../../../components/Icon';
 import IconTile from '../../../components/IconTile';
+import useIsShortScreen from '../../../components/useIsShortScreen';
 import {spacing, useTheme} from '../../../config/theme';
-import {useIsShortWindow} from '../useIsShortWindow';
 import {formatLastBackup, formatProgressCounts} from './formatBackup';
 
 const SOURCE_APPEARANCES = {
@@ -33,7 +33,7 @@ export default function ProgressOption({
 }) {
   const {colors} = useTheme();
   const isLargeText = useIsLargeText();
-  const isShortWindow = useIsShortWindow();
+  const isShortScreen = useIsShortScreen();
   const {title, icon, fill} = SOURCE_APPEARANCES[source];
   const borderColor = selected ? colors.selected : colors.surface;
   const radioProps = onSelect && {
@@ -45,7 +45,7 @@ export default function ProgressOption({
   return (
     <Card style={[styles.card, {borderColor}]} {...radioProps}>
       <View style={styles.row}>
-        {!isLargeText && !isShortWindow && <IconTile icon={icon} fill={fill} />}
+        {!isLargeText && !isShortScreen && <IconTile icon={icon} fill={fill} />}
         <View style={styles.texts}>
           <AppText variant="subheading">{title}</AppText>
           <AppText>{formatProgressCounts(summary)}</AppText>

@@ -8,8 +8,8 @@ import Mascot from '../../../components/Mascot';
 import Notice from '../../../components/Notice';
 import Screen from '../../../components/Screen';
 import ScreenHeader from '../../../components/ScreenHeader';
+import useIsShortScreen from '../../../components/useIsShortScreen';
 import {spacing} from '../../../config/theme';
-import {useIsShortWindow} from '../useIsShortWindow';
 
 /**
  * The frame of a sign-in form, with its submit button above the keyboard.
@@ -28,7 +28,7 @@ export default function FormScreen({
 }) {
   const navigation = useNavigation();
   const isLargeText = useIsLargeText();
-  const isShortWindow = useIsShortWindow();
+  const isShortScreen = useIsShortScreen();
 
   return (
     <Screen
@@ -45,7 +45,7 @@ export default function FormScreen({
       }>
       {introduction && (
         <View style={styles.introduction}>
-          {!isLargeText && !isShortWindow && <Mascot size={84} />}
+          {!isLargeText && !isShortScreen && <Mascot size={84} />}
           <Bubble style={styles.bubble}>{introduction}</Bubble>
         </View>
       )}

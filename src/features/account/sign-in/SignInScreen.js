@@ -1,7 +1,7 @@
 import Button from '../../../components/Button';
+import useIsShortScreen from '../../../components/useIsShortScreen';
 import {credentialsSchema} from '../../../domain/accountInputs';
 import {useAppStore} from '../../../store/AppContext';
-import {useIsShortWindow} from '../useIsShortWindow';
 import EmailField from './EmailField';
 import FormScreen from './FormScreen';
 import PasswordField from './PasswordField';
@@ -12,7 +12,7 @@ export default function SignInScreen({navigation}) {
   const signIn = useAppStore(state => state.signIn);
   const accountEmail = useAppStore(state => state.record.account?.email);
   const isSessionExpired = useAppStore(state => state.isSessionExpired);
-  const isShortWindow = useIsShortWindow();
+  const isShortScreen = useIsShortScreen();
   const completeSignIn = useSignInCompletion();
   const form = useAccountForm({
     schema: credentialsSchema,
@@ -27,7 +27,7 @@ export default function SignInScreen({navigation}) {
     if (isSessionExpired) {
       return 'Please sign in again. Your progress is still on this phone.';
     }
-    return isShortWindow
+    return isShortScreen
       ? null
       : 'Sign in to back up your progress, or to bring it to this phone.';
   }
