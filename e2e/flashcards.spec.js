@@ -4,7 +4,6 @@ import {
   openFlashcards,
   swipeCard,
   tapCard,
-  trackPlaybackCount,
 } from './support/deckSteps';
 
 async function readLessonWords(backend, lessonIndex) {
@@ -52,11 +51,10 @@ test('the play button plays the word and does not flip the card', async ({
 }) => {
   await app.open({progress: {doneLessonCount: 1, settings: {autoplay: false}}});
   await openFlashcards(page, 'Latest lesson');
-  const getPlaybackCount = await trackPlaybackCount(page);
 
   await page.getByRole('button', {name: /^Play /}).click();
 
-  await expect.poll(getPlaybackCount).toBe(1);
+  await expect.poll(app.listPlayedPaths).toHaveLength(1);
   await app.advanceClock(1000);
   await expect(page.getByText('Tap to flip')).toBeVisible();
 });

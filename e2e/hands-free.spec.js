@@ -1,9 +1,5 @@
 import {expect, test} from './support';
-import {
-  expectCardNumber,
-  openHandsFree,
-  trackPlaybackCount,
-} from './support/deckSteps';
+import {expectCardNumber, openHandsFree} from './support/deckSteps';
 
 test('offline, hands-free plays a word twice and moves on by itself', async ({
   app,
@@ -16,11 +12,10 @@ test('offline, hands-free plays a word twice and moves on by itself', async ({
   await expect(page.getByText('Up next · downloaded')).toBeVisible();
   await page.getByRole('button', {name: 'Back'}).click();
   await app.goOffline();
-  const getPlaybackCount = await trackPlaybackCount(page);
 
   await openHandsFree(page, 'Latest lesson');
 
   await expectCardNumber(page, 2, lessons[0].wordIds.length);
   await expect(page.getByText('Your turn')).toBeVisible();
-  expect(await getPlaybackCount()).toBe(3);
+  expect(await app.listPlayedPaths()).toHaveLength(3);
 });

@@ -1,7 +1,7 @@
-import {AxiosError, CanceledError} from 'axios';
+import {AxiosError} from 'axios';
 
-/** Resolves after `delayMs`, or rejects at the request's timeout or abort. */
-function waitForDelay(delayMs, {timeout, signal}) {
+/** Resolves after `delayMs`, or rejects at the request's timeout. */
+function waitForDelay(delayMs, {timeout}) {
   return new Promise((resolve, reject) => {
     const rejectWithTimeout = () =>
       reject(
@@ -10,14 +10,11 @@ function waitForDelay(delayMs, {timeout, signal}) {
           AxiosError.ECONNABORTED,
         ),
       );
-    const timer =
-      delayMs < timeout
-        ? setTimeout(resolve, delayMs)
-        : setTimeout(rejectWithTimeout, timeout);
-    signal?.addEventListener('abort', () => {
-      clearTimeout(timer);
-      reject(new CanceledError());
-    });
+    if (delayMs < timeout) {
+      setTimeout(resolve, delayMs);
+    } else {
+      setTimeout(rejectWithTimeout, timeout);
+    }
   });
 }
 

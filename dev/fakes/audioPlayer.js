@@ -17,7 +17,7 @@ export function createFakeAudioPlayer({fileSystem, lifecycle}) {
     state.activePlayback = null;
   }
 
-  function startPlayback({uri, rate, onStart, reject}) {
+  function startPlayback({uri, rate, reject}) {
     if (state.playError || !fileSystem.getContentByUri(uri)?.length) {
       state.activePlayback = null;
       reject(
@@ -26,7 +26,6 @@ export function createFakeAudioPlayer({fileSystem, lifecycle}) {
       return;
     }
     playbacks.push({uri, rate});
-    onStart?.();
     if (state.isAutoFinishEnabled) {
       endPlayback('finished');
     }
@@ -39,10 +38,10 @@ export function createFakeAudioPlayer({fileSystem, lifecycle}) {
   });
 
   return {
-    play(uri, {rate = 1, onStart} = {}) {
+    play(uri, {rate = 1} = {}) {
       endPlayback('stopped');
       return new Promise((resolve, reject) => {
-        const playback = {uri, rate, onStart, resolve, reject};
+        const playback = {uri, rate, resolve, reject};
         state.activePlayback = playback;
         Promise.resolve().then(() => {
           if (state.activePlayback === playback) {

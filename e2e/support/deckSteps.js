@@ -54,15 +54,3 @@ export async function expectCardNumber(page, cardNumber, cardCount) {
     page.getByText(`${cardNumber}/${cardCount}`, {exact: true}),
   ).toBeVisible();
 }
-
-/** Records the clips that the app plays from now on, and returns a function that counts them. */
-export async function trackPlaybackCount(page) {
-  await page.evaluate(() => {
-    const {audioPlayer} = window.previewAdapters;
-    const {play} = audioPlayer;
-    window.playbackCount = 0;
-    audioPlayer.play = (uri, options) =>
-      play(uri, {...options, onStart: () => (window.playbackCount += 1)});
-  });
-  return () => page.evaluate(() => window.playbackCount);
-}

@@ -78,10 +78,10 @@ export function createAudioPlayer({audioSession, lifecycle}) {
      * ended. Rejects when the clip fails to load or to start.
      *
      * @param {string} uri
-     * @param {{rate?: number, onStart?: () => void}} [options]
+     * @param {{rate?: number}} [options]
      * @returns {Promise<'finished' | 'stopped' | 'interrupted'>}
      */
-    play(uri, {rate = 1, onStart} = {}) {
+    play(uri, {rate = 1} = {}) {
       stop();
       if (!isAppInForeground) {
         return Promise.resolve('interrupted');
@@ -91,7 +91,6 @@ export function createAudioPlayer({audioSession, lifecycle}) {
         startRequest(activeRequest, {
           uri,
           rate,
-          onStart,
           onEnd: endPlayback,
           onError: failPlayback,
         });

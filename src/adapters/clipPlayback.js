@@ -25,15 +25,11 @@ function pollForPause(player, onPause) {
  * @param {object} clip
  * @param {string} clip.uri
  * @param {number} clip.rate
- * @param {() => void} [clip.onStart]
  * @param {(outcome: 'finished' | 'interrupted') => void} clip.onEnd
  * @param {(error: Error) => void} clip.onError
  * @returns {() => void} Removes the clip's listener and timers.
  */
-export function startClipPlayback(
-  player,
-  {uri, rate, onStart, onEnd, onError},
-) {
+export function startClipPlayback(player, {uri, rate, onEnd, onError}) {
   let phase = 'loading';
   let pausePollTimer;
 
@@ -62,7 +58,6 @@ export function startClipPlayback(
       phase = 'playing';
       clearTimeout(startTimer);
       pausePollTimer = pollForPause(player, () => onEnd('interrupted'));
-      onStart?.();
     }
   }
 

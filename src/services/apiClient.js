@@ -145,13 +145,12 @@ export function createApiClient(transport) {
 
     /**
      * @param {Schemas['AudioKey']} audioKey
-     * @param {{signal?: AbortSignal}} [options] An abort rejects with `canceled`.
      * @returns {Promise<Uint8Array>} The caller compares its length with `audioBytes`.
      */
-    async fetchAudio(audioKey, {signal} = {}) {
+    async fetchAudio(audioKey) {
       const url = `/audio/${encodeURIComponent(audioKey)}`;
       const response = await sendRequest(
-        {url, responseType: 'arraybuffer', signal},
+        {url, responseType: 'arraybuffer'},
         isAudio,
       );
       return new Uint8Array(response.data);

@@ -4,6 +4,7 @@ export class ApiError extends Error {
    * @param {object} fields
    * @param {import('../gen/api').components['schemas']['ErrorCode'] | 'no_connection' | 'canceled'} fields.code
    *   `no_connection` covers an unreachable server, a timeout and a response from another server.
+   *   `canceled` means that the sign-in ended before the response arrived.
    * @param {string} fields.message
    * @param {number | null} [fields.status] The HTTP status of the API's error response.
    * @param {object | null} [fields.details] The body of that response.

@@ -29,19 +29,14 @@ export function createRequestSender({baseUrl, axiosAdapter}) {
 
   return async function sendRequest(config, isSuccess) {
     const response = await httpClient.request(config).catch(error => {
-      throw createTransportError(error);
+      // The axios error is not the cause, since its config holds the password or the token.
+      throw new ApiError({code: 'no_connection', message: error.message});
     });
     if (!isSuccess(response)) {
       throw createResponseError(response);
     }
     return response;
   };
-}
-
-/** Omits the axios error as a cause, since its config holds the password or the token. */
-function createTransportError(error) {
-  const code = axios.isCancel(error) ? 'canceled' : 'no_connection';
-  return new ApiError({code, message: error.message});
 }
 
 /** @param {AxiosResponse} response */
