@@ -1,3 +1,4 @@
+import {joinClitics} from '../src/components/romanizedLayout';
 import {expect, test} from './support';
 import {
   expectCardNumber,
@@ -25,7 +26,9 @@ test('acceptance check 7: the Latest lesson deck holds only Lesson 2, and swipin
   await openFlashcards(page, 'Latest lesson');
   for (const [index, word] of words.entries()) {
     await expectCardNumber(page, index + 1, words.length);
-    await expect(page.getByText(word.romanized, {exact: true})).toBeVisible();
+    await expect(
+      page.getByText(joinClitics(word.romanized), {exact: true}),
+    ).toBeVisible();
     await swipeCard(page);
   }
 

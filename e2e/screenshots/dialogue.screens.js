@@ -1,3 +1,4 @@
+import {joinClitics} from '../../src/components/romanizedLayout';
 import {expect, test} from '../support';
 import {
   openDialogue,
@@ -28,7 +29,9 @@ test('a transcript and its turns', async ({
   const unit = await openDoneUnit({app, backend}, LONG_LINE_UNIT_INDEX);
   const {dialogue} = unit;
   await openDialogue(page, unit);
-  await page.getByText(dialogue.lines[1].romanized, {exact: true}).click();
+  await page
+    .getByText(joinClitics(dialogue.lines[1].romanized), {exact: true})
+    .click();
   await captureScreen('dialogue-transcript');
   await getButton(page, 'Take a role').click();
   await captureScreen('dialogue-roles');

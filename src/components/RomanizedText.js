@@ -2,8 +2,8 @@ import {StyleSheet, Text, useWindowDimensions} from 'react-native';
 
 import {fonts, sizes, spacing, useTheme} from '../config/theme';
 import AppText from './AppText';
-import {useFontScale} from './FontScaleContext';
-import {getFittedFontSize, splitByStress} from './romanizedLayout';
+import {useFontScale, useIsLargeText} from './FontScaleContext';
+import {getFittedFontSize, joinClitics, splitByStress} from './romanizedLayout';
 
 const FONT_SIZES = {hero: 46, large: 28, medium: 20, row: 18, inline: 16};
 const LINE_HEIGHT_RATIO = 1.36;
@@ -34,6 +34,9 @@ export default function RomanizedText({
     maxFontSize: FONT_SIZES[size],
     lineWidth: Math.min(width - HORIZONTAL_PADDING, sizes.column) / fontScale,
   });
+  // Large text needs the break: a word with its clitic can be wider than the line.
+  const isLargeText = useIsLargeText();
+  const formatSegment = text => (isLargeText ? text : joinClitics(text));
 
   return (
     <AppText
@@ -44,10 +47,10 @@ export default function RomanizedText({
       {splitByStress(utterance).map(({text, isStressed}, index) =>
         isStressed ? (
           <Text key={index} style={[styles.stressed, {color: colors.link}]}>
-            {text}
+            {formatSegment(text)}
           </Text>
         ) : (
-          text
+          formatSegment(text)
         ),
       )}
     </AppText>

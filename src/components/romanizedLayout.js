@@ -3,6 +3,13 @@ const FONT_SIZE_STEPS = [46, 38, 32, 28, 24, 20];
 const CHARACTER_WIDTH_RATIO = 0.56;
 /** Above this font size a phrase has to fit on one line; otherwise on two. */
 const MAX_WRAPPING_FONT_SIZE = 32;
+/** Invisible, and forbids a line break. The font has no non-breaking hyphen. */
+const WORD_JOINER = '\u2060';
+
+/** Returns `text` with no line break opportunity after a clitic's hyphen. */
+export function joinClitics(text) {
+  return text.replace(/-/g, `-${WORD_JOINER}`);
+}
 
 /**
  * Splits `romanized` into consecutive stressed and unstressed segments.

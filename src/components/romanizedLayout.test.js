@@ -1,4 +1,10 @@
-import {getFittedFontSize, splitByStress} from './romanizedLayout';
+import {getFittedFontSize, joinClitics, splitByStress} from './romanizedLayout';
+
+test('joinClitics puts a word joiner after each hyphen', () => {
+  expect(joinClitics('ṣabāḥ il-khēr wi-l-full')).toBe(
+    'ṣabāḥ il-\u2060khēr wi-\u2060l-\u2060full',
+  );
+});
 
 describe('splitByStress', () => {
   test('marks each range and keeps the text between them', () => {
