@@ -1,5 +1,6 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
+import {createRecordingLibrary} from '../../src/services/recordingLibrary';
 import {pressControl} from './renderApp';
 
 /** From Family voices, names a voice and opens the lesson list. */
@@ -32,4 +33,17 @@ export async function skipPrompts(promptCount) {
 export async function readRecordings({fileSystem}) {
   const index = await fileSystem.readText('recordings/index.json');
   return JSON.parse(index).recordings;
+}
+
+/**
+ * Stores a recording in a fake `fileSystem`, before the app launches.
+ * @param {{wordId: string, romanized: string, voiceName: string}} subject
+ */
+export async function storeFamilyRecording(fileSystem, subject) {
+  const uri = 'file:///cache/family.m4a';
+  fileSystem.addExternalFile(uri, new Uint8Array(100));
+  await createRecordingLibrary({fileSystem}).saveRecording(
+    {uri, durationMs: 800, levels: [0.2, 0.8, 0.2]},
+    subject,
+  );
 }

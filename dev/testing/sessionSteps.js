@@ -49,20 +49,21 @@ export async function openLesson(wordId, {record, ...options} = {}) {
  *
  * @param {Partial<import('../../src/domain/types').ReviewItem>[]} items In queue order.
  * @param {object} [record] Other options of `createRecord`.
+ * @param {object} [options] Other options of `renderApp`.
  */
-export async function renderWithDueItems(items, record) {
+export async function renderWithDueItems(items, record, options) {
   const reviewItems = items.map((item, index) =>
     createReviewItem({
       dueAt: formatDatetime(START_MS - items.length + index),
       ...item,
     }),
   );
-  return renderApp({record: {reviewItems, ...record}});
+  return renderApp({...options, record: {reviewItems, ...record}});
 }
 
 /** Opens a review of `items`. It takes the parameters of `renderWithDueItems`. */
-export async function openReview(items, record) {
-  const device = await renderWithDueItems(items, record);
+export async function openReview(items, record, options) {
+  const device = await renderWithDueItems(items, record, options);
   await pressControl('Review');
   return device;
 }

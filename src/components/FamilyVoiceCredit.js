@@ -1,29 +1,36 @@
 import {StyleSheet, View} from 'react-native';
 
 import {spacing} from '../config/theme';
-import {createCourseClip} from '../domain/audioClip';
+import {isCourseClip} from '../domain/audioClip';
 import {useReferenceClip} from '../store/useAudioPlayback';
 import Badge from './Badge';
-import ClipButton from './ClipButton';
+import CourseVoiceButton from './CourseVoiceButton';
 
 /**
  * Names the family voice that plays for `utterance`, and offers the course
  * clip. It renders nothing when there is no family recording.
+ * @param {object} props
+ * @param {import('../domain/types').Utterance} props.utterance
+ * @param {boolean} [props.inline] Left-aligned and lighter, for a list row.
  */
-export default function FamilyVoiceCredit({utterance}) {
+export default function FamilyVoiceCredit({utterance, inline = false}) {
   const referenceClip = useReferenceClip(utterance);
-  if (referenceClip.utterance) {
+  if (isCourseClip(referenceClip)) {
     return null;
   }
+  const inlineButtonProps = inline && {
+    kind: 'text',
+    'aria-label': `Course voice: ${utterance.romanized}`,
+    style: styles.inlineButton,
+  };
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, !inline && styles.centered]}>
       <Badge
         tone="hint"
         icon="account-heart"
         label={`${referenceClip.speakerName}’s voice`}
-        style={styles.badge}
       />
-      <ClipButton clip={createCourseClip(utterance)} label="Course voice" />
+      <CourseVoiceButton utterance={utterance} {...inlineButtonProps} />
     </View>
   );
 }
@@ -33,8 +40,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.sm,
+    columnGap: spacing.sm,
   },
-  badge: {alignSelf: 'center'},
+  centered: {justifyContent: 'center', rowGap: spacing.sm},
+  inlineButton: {gap: 0, paddingHorizontal: 0},
 });

@@ -6,6 +6,7 @@ import {createRecordingClip} from '../domain/audioClip';
 import {useAudioPlayback, useReferenceClip} from '../store/useAudioPlayback';
 import Button from './Button';
 import ClipWaveform from './ClipWaveform';
+import CourseVoiceButton from './CourseVoiceButton';
 
 /**
  * The waveforms of the reference clip and of the learner's recording. Each new
@@ -29,20 +30,28 @@ export default function RecordingComparison({utterance, recording}) {
     <View style={styles.container}>
       <ClipWaveform clip={referenceClip} />
       <ClipWaveform clip={ownClip} />
-      <Button
-        compact
-        pill
-        kind="muted"
-        icon="swap-vertical"
-        label="Play both again"
-        onPress={playBothClips}
-        style={styles.button}
-      />
+      <View style={styles.buttons}>
+        <Button
+          compact
+          pill
+          kind="muted"
+          icon="swap-vertical"
+          label="Play both again"
+          onPress={playBothClips}
+        />
+        <CourseVoiceButton utterance={utterance} kind="muted" />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   container: {alignSelf: 'stretch', alignItems: 'center', gap: 10},
-  button: {marginTop: spacing.sm},
+  buttons: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    marginTop: spacing.sm,
+  },
 });

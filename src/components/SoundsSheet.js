@@ -5,6 +5,7 @@ import {spacing} from '../config/theme';
 import {listSounds} from '../domain/pronunciation';
 import Bubble from './Bubble';
 import Button from './Button';
+import FamilyVoiceCredit from './FamilyVoiceCredit';
 import PlayButton from './PlayButton';
 import RomanizedText from './RomanizedText';
 import Sheet from './Sheet';
@@ -35,6 +36,7 @@ export default function SoundsSheet({utterance, onClose}) {
           style={styles.romanized}
         />
       </Bubble>
+      <FamilyVoiceCredit utterance={utterance} />
       <View style={styles.sounds}>
         {listSounds(utterance).map(sound => (
           <SoundRow key={sound.id} sound={sound} />

@@ -5,6 +5,7 @@ import {listWordForms} from '../domain/wordForms';
 import {useAppStore} from '../store/AppContext';
 import AppText from './AppText';
 import Button from './Button';
+import FamilyVoiceCredit from './FamilyVoiceCredit';
 import {formatPerson} from './formatText';
 import Mascot from './Mascot';
 import Panel from './Panel';
@@ -47,6 +48,7 @@ export default function SpeakerFormQuestion({word}) {
               <View style={styles.texts}>
                 <RomanizedText utterance={form.utterance} size="medium" />
                 <AppText variant="caption">{formatPerson(form)}</AppText>
+                <FamilyVoiceCredit inline utterance={form.utterance} />
               </View>
             </View>
           ))}

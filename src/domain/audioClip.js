@@ -34,6 +34,11 @@ export function createRecordingClip(recording) {
   };
 }
 
+/** @param {AudioClip} clip */
+export function isCourseClip(clip) {
+  return clip.utterance !== undefined;
+}
+
 /** Returns the family recording of `utterance` when there is one, else its course clip. */
 export function selectReferenceClip(recordings, utterance) {
   const familyRecording = findFamilyRecording(recordings, utterance);

@@ -6,7 +6,7 @@ import {formatInterval} from '../../components/formatText';
 import ListGroup from '../../components/ListGroup';
 import Screen from '../../components/Screen';
 import StepLayout from '../../components/StepLayout';
-import WordRow from '../../components/WordRow';
+import SummaryWordRow from '../../components/SummaryWordRow';
 import {getLessonWords} from '../../domain/course';
 import {getLessonStatuses, isUnitDone} from '../../domain/lessonStatus';
 import {findEarliestDueMs} from '../../domain/reviewQueue';
@@ -62,7 +62,7 @@ export default function LessonComplete({course, lesson, isRepeat}) {
         />
         <ListGroup>
           {words.map(word => (
-            <WordRow
+            <SummaryWordRow
               key={word.id}
               word={word}
               strength={getStrength(

@@ -3,6 +3,7 @@ import {useState} from 'react';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import ClipWaveform from '../../components/ClipWaveform';
+import CourseVoiceButton from '../../components/CourseVoiceButton';
 import IconTile from '../../components/IconTile';
 import StepLayout from '../../components/StepLayout';
 import useAnnouncement from '../../components/useAnnouncement';
@@ -36,6 +37,7 @@ export default function UnrecordedImitation({word, form, skipButton, onDone}) {
         }>
         <ImitationPanel word={word} form={form}>
           <ClipWaveform clip={referenceClip} />
+          <CourseVoiceButton utterance={form.utterance} />
           <AppText centered>Did yours sound like this?</AppText>
         </ImitationPanel>
       </StepLayout>

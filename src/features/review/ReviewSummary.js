@@ -8,7 +8,7 @@ import ListGroup from '../../components/ListGroup';
 import Notice from '../../components/Notice';
 import SectionLabel from '../../components/SectionLabel';
 import StepLayout from '../../components/StepLayout';
-import WordRow from '../../components/WordRow';
+import SummaryWordRow from '../../components/SummaryWordRow';
 import {spacing} from '../../config/theme';
 import {useAppStore} from '../../store/AppContext';
 import {useDueItems} from '../../store/useDueItems';
@@ -43,7 +43,7 @@ export default function ReviewSummary({course, queue, grades, onReviewMore}) {
       <View style={styles.summary}>
         <Celebration
           title="Review complete"
-          text="bravo! That keeps your words fresh."
+          text="Every review keeps your words fresh."
           stats={[
             {value: queue.length, label: 'reviewed'},
             {value: queue.length - missedItems.length, label: 'recalled'},
@@ -70,7 +70,10 @@ export default function ReviewSummary({course, queue, grades, onReviewMore}) {
             <SectionLabel>Worth another listen</SectionLabel>
             <ListGroup>
               {missedWordIds.map(wordId => (
-                <WordRow key={wordId} word={course.wordsById.get(wordId)} />
+                <SummaryWordRow
+                  key={wordId}
+                  word={course.wordsById.get(wordId)}
+                />
               ))}
             </ListGroup>
           </>

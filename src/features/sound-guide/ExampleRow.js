@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 
 import AppText from '../../components/AppText';
+import FamilyVoiceCredit from '../../components/FamilyVoiceCredit';
 import PlayButton from '../../components/PlayButton';
 import RomanizedText from '../../components/RomanizedText';
 import {spacing} from '../../config/theme';
@@ -17,6 +18,7 @@ export default function ExampleRow({word}) {
       <View style={styles.texts}>
         <RomanizedText utterance={word} size="medium" />
         <AppText variant="caption">{word.english}</AppText>
+        <FamilyVoiceCredit inline utterance={word} />
       </View>
     </View>
   );
