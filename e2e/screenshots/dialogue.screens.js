@@ -6,7 +6,9 @@ import {
   rolePlayDialogue,
   selectRole,
 } from '../support/dialogueSteps';
+import {failFileWrites, failPlayback} from '../support/faultSteps';
 import {getButton} from '../support/lessonSteps';
+import {waitForSpeech} from '../support/recordingSteps';
 
 /** This unit's dialogue has the longest line of the course. */
 const LONG_LINE_UNIT_INDEX = 4;
@@ -60,12 +62,38 @@ test('a denied microphone', async ({app, page, backend, captureScreen}) => {
   await captureScreen('dialogue-microphone-denied');
 });
 
+test('failures', async ({app, page, backend, captureScreen}) => {
+  const unit = await openDoneUnit({app, backend}, 0);
+  await openDialogue(page, unit);
+  await expect(getButton(page, 'Listen')).toBeVisible();
+  await failPlayback(page);
+  await failFileWrites(page);
+  await getButton(page, 'Listen').click();
+  await expect(getButton(page, /^Retry/)).toBeVisible();
+  await captureScreen('dialogue-playback-failed');
+  await selectRole(page, unit.dialogue, 1);
+  await getButton(page, 'Record').click();
+  await waitForSpeech(page);
+  await getButton(page, 'Stop recording').click();
+  await expect(page.getByText('That didn’t record')).toBeVisible();
+  await captureScreen('dialogue-recording-failed');
+});
+
 test('missing audio', async ({app, page, backend, captureScreen}) => {
   const audioUrl = `${backend.apiUrl}/audio/*`;
   await page.route(audioUrl, route => route.abort());
   await openDialogue(page, await openDoneUnit({app, backend}, 0));
   await expect(page.getByText('Download this dialogue')).toBeVisible();
   await captureScreen('dialogue-offline');
+  await page.route(audioUrl, route =>
+    route.fulfill({
+      status: 503,
+      json: {code: 'unavailable', message: 'unavailable'},
+    }),
+  );
+  await getButton(page, 'Try again').click();
+  await expect(page.getByText('This dialogue didn’t download')).toBeVisible();
+  await captureScreen('dialogue-download-failed');
   // A request that gets no answer keeps the download pending.
   await page.route(audioUrl, () => {});
   await getButton(page, 'Try again').click();

@@ -1,11 +1,13 @@
 import {START_MS} from '../../dev/testing/recordBuilders';
 import {DAY_MS} from '../../src/domain/time';
 import {expect, test} from '../support';
+import {failFileWrites, stallMicrophone} from '../support/faultSteps';
 import {
   getButton,
   getManifestLessonWords,
   recordImitation,
 } from '../support/lessonSteps';
+import {waitForSpeech} from '../support/recordingSteps';
 
 /** Opens Home with the lesson of `word` next, and interrupted at that word. */
 async function openAtWord(app, manifest, word, options = {}) {
@@ -42,6 +44,21 @@ test('lesson steps', async ({app, backend, page, captureScreen}) => {
   await getButton(page, 'Say it').click();
   await expect(getButton(page, 'Stop recording')).toBeVisible();
   await captureScreen('lesson-say-it-recording');
+});
+
+test('a failed and a slow recording', async ({app, page, captureScreen}) => {
+  await app.open({progress: {}});
+  await getButton(page, 'Continue lesson').click();
+  await recordImitation(page);
+  await failFileWrites(page);
+  await getButton(page, 'Try again').click();
+  await waitForSpeech(page);
+  await getButton(page, 'I’ve said it').click();
+  await expect(page.getByText('That didn’t record')).toBeVisible();
+  await captureScreen('lesson-say-it-failed');
+  await stallMicrophone(page);
+  await getButton(page, 'Try again').click();
+  await captureScreen('lesson-say-it-starting');
 });
 
 test('longest phrase without a microphone', async ({

@@ -58,3 +58,11 @@ test('playback failure', async ({app, page, captureScreen}) => {
   await expect(getButton(page, 'Retry: Play the word')).toBeVisible();
   await captureScreen('review-playback-failed');
 });
+
+test('nothing due', async ({app, page, captureScreen}) => {
+  await app.open({progress: {doneLessonCount: 1}});
+  await expect(getButton(page, 'Continue lesson')).toBeVisible();
+  await page.evaluate(() => window.previewAdapters.notifications.emitTap());
+  await expect(page.getByRole('heading', {name: 'Nothing due'})).toBeVisible();
+  await captureScreen('review-nothing-due');
+});
