@@ -1,5 +1,6 @@
 import {getLessonWords} from './course';
 import {listWordUtterances} from './courseAudio';
+import {shuffleArray} from './shuffle';
 
 /** @typedef {import('./types').Word} Word */
 
@@ -20,7 +21,7 @@ export function createAnswerOptions(course, word, getRandomNumber) {
   const lesson = course.lessonsById.get(word.lessonId);
   const lessonWords = getLessonWords(course, lesson);
   const candidates = [
-    ...shuffleWords(lessonWords, getRandomNumber),
+    ...shuffleArray(lessonWords, getRandomNumber),
     ...course.words,
   ];
   const options = [word];
@@ -32,7 +33,7 @@ export function createAnswerOptions(course, word, getRandomNumber) {
       options.push(candidate);
     }
   }
-  return shuffleWords(options, getRandomNumber);
+  return shuffleArray(options, getRandomNumber);
 }
 
 function areConfusable(firstWord, secondWord) {
@@ -75,11 +76,4 @@ function hasSameSound(firstWord, secondWord) {
 
 function removePunctuation(text) {
   return text.replace(/[?!.,]/g, '').trim();
-}
-
-function shuffleWords(words, getRandomNumber) {
-  return words
-    .map(word => ({word, sortKey: getRandomNumber()}))
-    .sort((first, second) => first.sortKey - second.sortKey)
-    .map(({word}) => word);
 }
