@@ -1,6 +1,17 @@
 import {screen} from '@testing-library/react-native';
 
-import {pressControl} from './renderApp';
+import {recordPrompt, startRecordingSession} from './familyVoiceSteps';
+import {pressControl, relaunchApp, renderApp} from './renderApp';
+
+/** Launches to Home with Lesson 1 done and its first word recorded by "Teta". Returns the device. */
+export async function renderWithFamilyVoice() {
+  const device = await renderApp({record: {doneLessonCount: 1}});
+  await pressControl(/Family voices/);
+  await startRecordingSession('Teta');
+  await recordPrompt();
+  await relaunchApp(device);
+  return device;
+}
 
 /** On a deck picker, presses the deck titled `deckTitle`. */
 export async function selectDeck(deckTitle) {

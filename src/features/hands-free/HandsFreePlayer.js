@@ -38,7 +38,7 @@ export default function HandsFreePlayer({title, cards, state, dispatch}) {
     clip.durationMs,
     playbackRate,
   );
-  useHandsFreePlayback({state, dispatch, clip, repeatDurationMs});
+  useHandsFreePlayback({state, dispatch, utterance, clip, repeatDurationMs});
 
   return (
     <Screen

@@ -3,6 +3,7 @@ import {act, screen} from '@testing-library/react-native';
 import {
   finishDeck,
   listPlayedWordIds,
+  renderWithFamilyVoice,
   selectDeck,
 } from '../../../dev/testing/deckSteps';
 import {
@@ -13,13 +14,16 @@ import {
 import {computeRepeatDurationMs, GAP_DURATION_MS} from '../../domain/handsFree';
 import {MINUTE_MS} from '../../domain/time';
 
-/** Starts Lesson 1's deck. Each clip plays until the test ends it. */
-async function startPlayer(record = {doneLessonCount: 1}) {
-  const device = await renderApp({record});
+/** From Home, starts Lesson 1's deck. Each clip plays until the test ends it. */
+async function startDeck(device) {
   device.adapters.audioPlayer.setAutoFinish(false);
   await pressControl(/^Hands-free,/);
   await selectDeck('Latest lesson');
   return device;
+}
+
+async function startPlayer(record = {doneLessonCount: 1}) {
+  return startDeck(await renderApp({record}));
 }
 
 async function finishClip({adapters}) {
@@ -200,6 +204,29 @@ describe('an automatic pause', () => {
     await pressControl(name);
 
     expect(listPlayedWordIds(device)).toEqual(['hello', expectedWordId]);
+  });
+});
+
+describe('Course voice, on a word with a family recording', () => {
+  test('pauses without reporting an interruption', async () => {
+    await startDeck(await renderWithFamilyVoice());
+
+    await pressControl('Course voice');
+
+    expect(screen.getByRole('button', {name: 'Resume'})).toBeOnTheScreen();
+    expect(screen.queryByText(/interrupted/)).not.toBeOnTheScreen();
+  });
+
+  test('is not cut off by the second playback', async () => {
+    const device = await startDeck(await renderWithFamilyVoice());
+    await finishClip(device);
+
+    await pressControl('Course voice');
+    await advanceTime(MINUTE_MS);
+
+    expect(device.adapters.audioPlayer.getActiveUri()).toContain(
+      device.manifest.words[0].audioKey,
+    );
   });
 });
 

@@ -1,9 +1,20 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useEffect} from 'react';
 
+import {createCourseClip} from '../../domain/audioClip';
 import {GAP_DURATION_MS} from '../../domain/handsFree';
 import {useAdapters, useAppStore} from '../../store/AppContext';
-import {useAudioPlayback} from '../../store/useAudioPlayback';
+import {
+  useAudioPlayback,
+  usePlaybackStatus,
+} from '../../store/useAudioPlayback';
+
+/** By playback outcome. Only the "Course voice" button stops a running session's clip. */
+const PAUSE_REASONS = {
+  stopped: 'requested',
+  interrupted: 'interrupted',
+  failed: 'failed',
+};
 
 /**
  * Runs the current step of a hands-free session and dispatches its outcome. It
@@ -12,12 +23,14 @@ import {useAudioPlayback} from '../../store/useAudioPlayback';
  * @param {object} options
  * @param {import('../../domain/handsFree').HandsFreeState} options.state
  * @param {(action: object) => void} options.dispatch
- * @param {import('../../domain/audioClip').AudioClip} options.clip
+ * @param {import('../../domain/types').Utterance} options.utterance
+ * @param {import('../../domain/audioClip').AudioClip} options.clip The reference clip of `utterance`.
  * @param {number} options.repeatDurationMs
  */
 export default function useHandsFreePlayback({
   state,
   dispatch,
+  utterance,
   clip,
   repeatDurationMs,
 }) {
@@ -28,6 +41,15 @@ export default function useHandsFreePlayback({
   const {cardIndex, step, pauseReason} = state;
   const isRunning = pauseReason === null && isVisible;
   const silenceMs = {repeat: repeatDurationMs, gap: GAP_DURATION_MS}[step];
+  const courseClip = createCourseClip(utterance);
+  const isCourseVoiceRequested =
+    usePlaybackStatus(courseClip) === 'playing' && courseClip.id !== clip.id;
+
+  useEffect(() => {
+    if (isCourseVoiceRequested) {
+      dispatch({type: 'pause', reason: 'requested'});
+    }
+  }, [isCourseVoiceRequested, dispatch]);
 
   useEffect(() => {
     if (!isVisible) {
@@ -74,11 +96,7 @@ export default function useHandsFreePlayback({
 }
 
 function createOutcomeAction(outcome) {
-  if (outcome === 'finished') {
-    return {type: 'completeStep'};
-  }
-  return {
-    type: 'pause',
-    reason: outcome === 'failed' ? 'failed' : 'interrupted',
-  };
+  return outcome === 'finished'
+    ? {type: 'completeStep'}
+    : {type: 'pause', reason: PAUSE_REASONS[outcome]};
 }
