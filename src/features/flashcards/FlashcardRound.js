@@ -7,6 +7,7 @@ import {formatCount} from '../../components/formatText';
 import Screen from '../../components/Screen';
 import SessionHeader from '../../components/SessionHeader';
 import {spacing} from '../../config/theme';
+import CardScrollView from './CardScrollView';
 import CardStack from './CardStack';
 import DeckCompleteView from './DeckCompleteView';
 import DeckHeading from './DeckHeading';
@@ -67,6 +68,7 @@ export default function FlashcardRound({
 
   return (
     <Screen
+      body="list"
       header={
         <SessionHeader
           onClose={navigation.goBack}
@@ -94,18 +96,20 @@ export default function FlashcardRound({
           />
         </View>
       }>
-      <DeckHeading title={title} skill={skill} />
-      <CardStack remainingCount={cards.length - cardIndex - 1}>
-        <Flashcard
-          key={cardIndex}
-          card={cards[cardIndex]}
-          skill={skill}
-          isFlipped={isFlipped}
-          hasPrevious={cardIndex > 0}
-          onFlip={flipCard}
-          onSwipe={handleSwipe}
-        />
-      </CardStack>
+      <CardScrollView cardIndex={cardIndex}>
+        <DeckHeading title={title} skill={skill} />
+        <CardStack remainingCount={cards.length - cardIndex - 1}>
+          <Flashcard
+            key={cardIndex}
+            card={cards[cardIndex]}
+            skill={skill}
+            isFlipped={isFlipped}
+            hasPrevious={cardIndex > 0}
+            onFlip={flipCard}
+            onSwipe={handleSwipe}
+          />
+        </CardStack>
+      </CardScrollView>
     </Screen>
   );
 }

@@ -11,6 +11,7 @@ import {buildManifest} from '../../../dev/fakeApi/manifestBuilders';
 import {
   finishDeck,
   listPlayedWordIds,
+  renderWithFamilyVoice,
   selectDeck,
 } from '../../../dev/testing/deckSteps';
 import {
@@ -21,11 +22,15 @@ import {
 
 const ANIMATION_TIMEOUT_MS = 500;
 
-async function openDeck({direction = 'Listen to Meaning', settings} = {}) {
-  const device = await renderApp({record: {doneLessonCount: 1, settings}});
+async function openLatestLesson(direction) {
   await pressControl(/^Flashcards,/);
   await pressControl(direction, 'radio');
   await selectDeck('Latest lesson');
+}
+
+async function openDeck({direction = 'Listen to Meaning', settings} = {}) {
+  const device = await renderApp({record: {doneLessonCount: 1, settings}});
+  await openLatestLesson(direction);
   return device;
 }
 
@@ -129,6 +134,37 @@ describe('a Meaning to Say card', () => {
     await pressControl('Next card');
 
     expect(listPlayedWordIds(device)).toEqual(['hello']);
+  });
+});
+
+describe('a card with a family recording', () => {
+  async function openRecordedCard(direction) {
+    const device = await renderWithFamilyVoice();
+    await openLatestLesson(direction);
+    return device;
+  }
+
+  test('plays the recording and names its voice', async () => {
+    const {adapters} = await openRecordedCard('Listen to Meaning');
+
+    expect(adapters.audioPlayer.getPlaybacks().at(-1).uri).toMatch(/\.m4a$/);
+    expect(screen.getByText('Teta’s voice')).toBeOnTheScreen();
+  });
+
+  test('plays the course clip on one tap', async () => {
+    const device = await openRecordedCard('Listen to Meaning');
+
+    await pressControl('Course voice');
+
+    expect(listPlayedWordIds(device).at(-1)).toBe('hello');
+  });
+
+  test('names the voice beside a spoken answer', async () => {
+    await openRecordedCard('Meaning to Say');
+
+    await pressControl('Flip');
+
+    expect(screen.getByText('Teta’s voice')).toBeOnTheScreen();
   });
 });
 

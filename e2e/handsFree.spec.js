@@ -1,12 +1,13 @@
 import {expect, test} from './support';
 import {expectCardNumber, openHandsFree} from './support/deckSteps';
+import {getManifestLessonWords} from './support/lessonSteps';
 
 test('offline, hands-free plays a word twice and moves on by itself', async ({
   app,
   page,
   backend,
 }) => {
-  const {lessons} = await backend.readManifest();
+  const words = getManifestLessonWords(await backend.readManifest(), 0);
   await app.open({progress: {doneLessonCount: 1}});
   await page.getByRole('button', {name: /^Course,/}).click();
   await expect(page.getByText('Up next · downloaded')).toBeVisible();
@@ -15,7 +16,9 @@ test('offline, hands-free plays a word twice and moves on by itself', async ({
 
   await openHandsFree(page, 'Latest lesson');
 
-  await expectCardNumber(page, 2, lessons[0].wordIds.length);
+  await expectCardNumber(page, 2, words.length);
   await expect(page.getByText('Your turn')).toBeVisible();
-  expect(await app.listPlayedPaths()).toHaveLength(3);
+  expect(await app.listPlayedPaths()).toEqual(
+    [words[0], words[0], words[1]].map(word => `audio/${word.audioKey}`),
+  );
 });
