@@ -42,17 +42,18 @@ export function forecastReviews(items, nowMs) {
 }
 
 /**
- * Returns up to 20 words of `course` that have lapsed, most lapses first.
+ * Returns up to 20 words of `course` that have lapsed and are not yet known,
+ * most lapses first.
  *
  * @param {import('./course').Course} course
  * @param {ReviewItem[]} reviewItems
  * @returns {{word: import('./types').Word, lapseCount: number}[]}
  */
 export function listMissedWords(course, reviewItems) {
-  const lapsedItems = listActiveItems(course, reviewItems).filter(
-    item => item.lapses > 0,
-  );
-  return [...groupItemsByWordId(lapsedItems)]
+  return [...groupItemsByWordId(listActiveItems(course, reviewItems))]
+    .filter(
+      ([, items]) => sumLapses(items) > 0 && getStrength(items) !== 'known',
+    )
     .map(([wordId, items]) => ({
       word: course.wordsById.get(wordId),
       lapseCount: sumLapses(items),

@@ -71,6 +71,21 @@ test('listMissedWords omits a word that left the course', () => {
   expect(listMissedWords(course, items)).toEqual([]);
 });
 
+test.each([
+  [21, 0],
+  [20, 1],
+])(
+  'listMissedWords, for a missed word whose shorter interval is %i days, returns %i words',
+  (intervalDays, expectedCount) => {
+    const items = [
+      createReviewItem({lapses: 3, reps: 12, intervalDays: 30}),
+      createReviewItem({skill: 'produce', reps: 5, intervalDays}),
+    ];
+
+    expect(listMissedWords(course, items)).toHaveLength(expectedCount);
+  },
+);
+
 test('listMissedWords returns at most 20 words', () => {
   const items = course.words.map(word =>
     createReviewItem({wordId: word.id, lapses: 1}),

@@ -16,7 +16,7 @@ export default function MissedWordList({missedWords}) {
       <Notice
         tone="success"
         title="No missed words"
-        text="Words you miss in a review will gather here, ready to practise."
+        text="Words you miss in a review gather here until you know them."
       />
     );
   }

@@ -1,6 +1,7 @@
 import {useMemo} from 'react';
 import {StyleSheet} from 'react-native';
 
+import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import ButtonRow from '../../components/ButtonRow';
 import Screen from '../../components/Screen';
@@ -10,6 +11,7 @@ import StateView from '../../components/StateView';
 import {spacing} from '../../config/theme';
 import {SKILLS} from '../../domain/scheduler';
 import {findWeakerSkill, listMissedWords} from '../../domain/statistics';
+import {KNOWN_INTERVAL_DAYS} from '../../domain/strength';
 import {getLocalDate} from '../../domain/time';
 import {useAppStore} from '../../store/AppContext';
 import {useActiveItems, useDueItems} from '../../store/useDueItems';
@@ -79,6 +81,9 @@ export default function ProgressScreen({navigation}) {
           <SkillCard key={skill} skill={skill} items={items} />
         ))}
       </ButtonRow>
+      <AppText variant="caption" centered>
+        A word is known once its reviews are {KNOWN_INTERVAL_DAYS} days apart.
+      </AppText>
       <SectionLabel style={styles.sectionLabel}>Next 7 days</SectionLabel>
       <ReviewForecast items={items} nowMs={nowMs} />
       <SectionLabel style={styles.sectionLabel}>Activity</SectionLabel>

@@ -53,6 +53,12 @@ test('the two skills are counted separately', async () => {
   expect(getChart('Speaking: 0 known, 1 learning, 0 new')).toBeOnTheScreen();
 });
 
+test('the skills explain when a word is known', async () => {
+  await openProgress({doneLessonCount: 1});
+
+  expect(screen.getByText(/reviews are 21 days apart/)).toBeOnTheScreen();
+});
+
 test('the forecast names each day and its count', async () => {
   const dueAt = formatDatetime(START_MS + 2 * DAY_MS);
 
