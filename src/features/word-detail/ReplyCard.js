@@ -10,15 +10,19 @@ import {spacing} from '../../config/theme';
  * @param {{reply: import('../../domain/types').Word}} props
  */
 export default function ReplyCard({reply}) {
-  const {push} = useNavigation();
+  const {isFocused, push} = useNavigation();
+
+  /** Unlike `navigate`, `push` would add a second screen on a double tap. */
+  function openReply() {
+    if (isFocused()) {
+      push('WordDetail', {wordId: reply.id});
+    }
+  }
+
   return (
     <Card style={styles.card}>
       <SectionLabel>The reply</SectionLabel>
-      <WordRow
-        word={reply}
-        onPress={() => push('WordDetail', {wordId: reply.id})}
-        chevron
-      />
+      <WordRow word={reply} onPress={openReply} chevron />
     </Card>
   );
 }

@@ -1,4 +1,4 @@
-import {act, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {createReviewItem, START_MS} from '../../../dev/testing/recordBuilders';
 import {
   advanceTime,
@@ -69,6 +69,19 @@ describe('word', () => {
 
     await pressControl(/^ṣabāḥ in-nūr/);
     expect(screen.queryByText('The reply')).toBeNull();
+    await pressControl('Back');
+
+    expect(screen.getByText('The reply')).toBeOnTheScreen();
+  });
+
+  test('a double tap on the set reply opens it once', async () => {
+    await openWordDetail(/^ṣabāḥ il-khēr/);
+    const replyRow = screen.getByRole('button', {name: /^ṣabāḥ in-nūr/});
+
+    await act(async () => {
+      fireEvent.press(replyRow);
+      fireEvent.press(replyRow);
+    });
     await pressControl('Back');
 
     expect(screen.getByText('The reply')).toBeOnTheScreen();
