@@ -1,11 +1,9 @@
+import {useState} from 'react';
 import {Pressable} from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 
 import {durations} from '../config/theme';
+import useMotionDuration from './useMotionDuration';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
@@ -22,20 +20,21 @@ export default function AppPressable({
   style,
   ...pressableProps
 }) {
-  const pressProgress = useSharedValue(0);
-  const pressedStyle = useAnimatedStyle(() => ({
-    opacity: 1 - 0.25 * pressProgress.get(),
-    transform: [{scale: 1 - (1 - pressedScale) * pressProgress.get()}],
-  }));
+  const [isPressed, setIsPressed] = useState(false);
+  const releaseDurationMs = useMotionDuration(durations.press);
+  const feedbackStyle = {
+    opacity: isPressed ? 0.75 : 1,
+    transform: [{scale: isPressed ? pressedScale : 1}],
+    transitionProperty: ['opacity', 'transform'],
+    transitionDuration: isPressed ? 0 : releaseDurationMs,
+  };
 
   return (
     <AnimatedPressable
       role={role}
-      onPressIn={() => pressProgress.set(1)}
-      onPressOut={() =>
-        pressProgress.set(withTiming(0, {duration: durations.press}))
-      }
-      style={[style, pressedStyle]}
+      onPressIn={() => setIsPressed(true)}
+      onPressOut={() => setIsPressed(false)}
+      style={[style, feedbackStyle]}
       {...pressableProps}
     />
   );

@@ -1,21 +1,22 @@
 import {StyleSheet} from 'react-native';
-import Animated, {FadeIn} from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 
 import {durations, spacing} from '../config/theme';
+import useMotionDuration from './useMotionDuration';
 
-const ENTERING_ANIMATION = FadeIn.duration(durations.transition);
+const FADE_KEYFRAMES = {from: {opacity: 0}};
 
 /**
  * Fades a step in on mount; give it the step's `key`. It lays out its children
  * like the body of a Screen. Props go to the view.
  */
 export default function FadeInView({style, ...viewProps}) {
+  const animation = {
+    animationName: FADE_KEYFRAMES,
+    animationDuration: useMotionDuration(durations.transition),
+  };
   return (
-    <Animated.View
-      entering={ENTERING_ANIMATION}
-      style={[styles.step, style]}
-      {...viewProps}
-    />
+    <Animated.View style={[styles.step, animation, style]} {...viewProps} />
   );
 }
 

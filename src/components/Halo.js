@@ -1,15 +1,11 @@
 import {StyleSheet} from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  withRepeat,
-  withSequence,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 
-import {durations, radii, useTheme} from '../config/theme';
+import {radii, useTheme} from '../config/theme';
+import useMotionDuration from './useMotionDuration';
 
-const PULSE_SCALE = 1.12;
-const PULSE_TIMING = {duration: 450};
+const PULSE_KEYFRAMES = {'50%': {transform: [{scale: 1.12}]}};
+const PULSE_DURATION_MS = 900;
 
 /**
  * A translucent disc that fills its parent, behind a round button.
@@ -19,18 +15,12 @@ const PULSE_TIMING = {duration: 450};
  */
 export default function Halo({color, pulsing}) {
   const {colors} = useTheme();
-  const pulseStyle = useAnimatedStyle(() => {
-    const scale = pulsing
-      ? withRepeat(
-          withSequence(
-            withTiming(PULSE_SCALE, PULSE_TIMING),
-            withTiming(1, PULSE_TIMING),
-          ),
-          -1,
-        )
-      : withTiming(1, {duration: durations.press});
-    return {transform: [{scale}]};
-  });
+  const pulseStyle = {
+    animationName: pulsing ? PULSE_KEYFRAMES : 'none',
+    animationDuration: useMotionDuration(PULSE_DURATION_MS),
+    animationIterationCount: 'infinite',
+    animationTimingFunction: 'ease-in-out',
+  };
 
   return (
     <Animated.View

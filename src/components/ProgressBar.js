@@ -1,7 +1,8 @@
 import {StyleSheet, View} from 'react-native';
-import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 
 import {durations, radii, useTheme} from '../config/theme';
+import useMotionDuration from './useMotionDuration';
 
 /**
  * A continuous bar.
@@ -19,9 +20,11 @@ export default function ProgressBar({
 }) {
   const {colors} = useTheme();
   const percent = Math.round(Math.min(Math.max(progress, 0), 1) * 100);
-  const widthStyle = useAnimatedStyle(() => ({
-    width: withTiming(`${percent}%`, {duration: durations.transition}),
-  }));
+  const widthStyle = {
+    width: `${percent}%`,
+    transitionProperty: 'width',
+    transitionDuration: useMotionDuration(durations.transition),
+  };
 
   return (
     <View
