@@ -1,9 +1,9 @@
-import {useIsFocused} from '@react-navigation/native';
-import {useEffect, useMemo, useReducer} from 'react';
+import {useMemo} from 'react';
 import {listActiveItems} from '../domain/course';
 import {findEarliestDueMs, listDueItems} from '../domain/reviewQueue';
-import {formatDatetime, MINUTE_MS} from '../domain/time';
+import {formatDatetime} from '../domain/time';
 import {useAppStore} from './AppContext';
+import useCurrentTime, {useRenderAt} from './useCurrentTime';
 
 /** Returns the review items whose word is in the course. */
 export function useActiveItems() {
@@ -22,23 +22,10 @@ export function useActiveItems() {
  */
 export function useDueItems() {
   const items = useActiveItems();
-  const isFocused = useIsFocused();
-  const isForeground = useAppStore(state => state.isForeground);
-  const [, refresh] = useReducer(renderCount => renderCount + 1, 0);
-
-  const nowMs = Date.now();
+  const nowMs = useCurrentTime();
   const now = formatDatetime(nowMs);
   const nextDueMs = findEarliestDueMs(items.filter(item => item.dueAt > now));
-
-  useEffect(() => {
-    if (!isFocused || !isForeground) {
-      return undefined;
-    }
-    const nextMinuteMs = nowMs - (nowMs % MINUTE_MS) + MINUTE_MS;
-    const refreshMs = Math.min(nextMinuteMs, nextDueMs ?? Infinity);
-    const timer = setTimeout(refresh, refreshMs - nowMs);
-    return () => clearTimeout(timer);
-  });
+  useRenderAt(nextDueMs);
 
   return {dueItems: listDueItems(items, nowMs), nextDueMs, nowMs};
 }

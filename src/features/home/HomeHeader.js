@@ -6,6 +6,7 @@ import IconButton from '../../components/IconButton';
 import IconTile from '../../components/IconTile';
 import Mascot from '../../components/Mascot';
 import {spacing} from '../../config/theme';
+import useCurrentTime from '../../store/useCurrentTime';
 
 function getGreeting(nowMs) {
   const hour = new Date(nowMs).getHours();
@@ -18,9 +19,9 @@ function getGreeting(nowMs) {
   return {romanized: 'masā’ il-khēr!', english: 'Good evening'};
 }
 
-export default function HomeHeader({nowMs}) {
+export default function HomeHeader() {
   const navigation = useNavigation();
-  const {romanized, english} = getGreeting(nowMs);
+  const {romanized, english} = getGreeting(useCurrentTime());
   return (
     <View style={styles.row}>
       <IconTile fill="white">

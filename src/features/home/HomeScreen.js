@@ -2,7 +2,6 @@ import {useEffect} from 'react';
 
 import Screen from '../../components/Screen';
 import {useAdapters, useAppStore} from '../../store/AppContext';
-import {useDueItems} from '../../store/useDueItems';
 import {BackupNotice} from '../account';
 import CourseUnavailableView from './CourseUnavailableView';
 import HomeHeader from './HomeHeader';
@@ -14,7 +13,6 @@ import StreakCard from './StreakCard';
 export default function HomeScreen({navigation}) {
   const {notifications} = useAdapters();
   const hasCourse = useAppStore(state => state.course !== null);
-  const {dueItems, nextDueMs, nowMs} = useDueItems();
 
   // Home stays mounted below every other screen, so it receives reminder taps.
   useEffect(() => {
@@ -26,7 +24,7 @@ export default function HomeScreen({navigation}) {
     );
   }, [hasCourse, navigation, notifications]);
 
-  const header = <HomeHeader nowMs={nowMs} />;
+  const header = <HomeHeader />;
   if (!hasCourse) {
     return <CourseUnavailableView header={header} />;
   }
@@ -34,8 +32,8 @@ export default function HomeScreen({navigation}) {
     <Screen header={header}>
       <BackupNotice />
       <NextLessonCard />
-      <ReviewCard dueItems={dueItems} nextDueMs={nextDueMs} nowMs={nowMs} />
-      <StreakCard nowMs={nowMs} />
+      <ReviewCard />
+      <StreakCard />
       <PracticeLinks />
     </Screen>
   );

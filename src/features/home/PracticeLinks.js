@@ -11,16 +11,14 @@ import ListRow from '../../components/ListRow';
 import SectionLabel from '../../components/SectionLabel';
 import {spacing} from '../../config/theme';
 import {listDoneLessons} from '../../domain/lessonStatus';
-import {SKILLS} from '../../domain/scheduler';
 import {useAppStore} from '../../store/AppContext';
-import {useActiveItems} from '../../store/useDueItems';
 
 export default function PracticeLinks() {
   const {navigate} = useNavigation();
   const course = useAppStore(state => state.course);
   const lessonProgress = useAppStore(state => state.record.lessonProgress);
-  const doneLessonCount = listDoneLessons(course, lessonProgress).length;
-  const wordCount = useActiveItems().length / SKILLS.length;
+  const doneLessons = listDoneLessons(course, lessonProgress);
+  const wordCount = doneLessons.flatMap(lesson => lesson.wordIds).length;
 
   return (
     <>
@@ -45,7 +43,7 @@ export default function PracticeLinks() {
           icon="map-marker-path"
           fill="green"
           title="Course"
-          caption={`${doneLessonCount} of ${course.lessons.length}`}
+          caption={`${doneLessons.length} of ${course.lessons.length}`}
           onPress={() => navigate('CourseMap')}
         />
         <LinkTile

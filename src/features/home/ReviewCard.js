@@ -8,6 +8,7 @@ import {useFontScale} from '../../components/FontScaleContext';
 import {formatDueTime} from '../../components/formatText';
 import IconTile from '../../components/IconTile';
 import {spacing} from '../../config/theme';
+import {useDueItems} from '../../store/useDueItems';
 
 function describeReviews({dueItems, nextDueMs, nowMs}) {
   if (dueItems.length > 0) {
@@ -22,8 +23,8 @@ function describeReviews({dueItems, nextDueMs, nowMs}) {
     : `Nothing due, next at ${formatDueTime(nextDueMs, nowMs)}`;
 }
 
-/** Takes the result of `useDueItems`. */
-export default function ReviewCard({dueItems, nextDueMs, nowMs}) {
+export default function ReviewCard() {
+  const {dueItems, nextDueMs, nowMs} = useDueItems();
   const navigation = useNavigation();
   const fontScale = useFontScale();
   return (

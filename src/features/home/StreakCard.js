@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import dayjs from 'dayjs';
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import AppText from '../../components/AppText';
@@ -10,12 +11,13 @@ import {getDayActivity} from '../../domain/activity';
 import {getCurrentStreak} from '../../domain/streak';
 import {getLocalDate, listWeekDates} from '../../domain/time';
 import {useAppStore} from '../../store/AppContext';
+import useCurrentTime from '../../store/useCurrentTime';
 
-export default function StreakCard({nowMs}) {
+export default function StreakCard() {
   const navigation = useNavigation();
   const settings = useAppStore(state => state.record.settings);
   const dailyActivity = useAppStore(state => state.record.dailyActivity);
-  const currentDate = getLocalDate(nowMs);
+  const currentDate = getLocalDate(useCurrentTime());
   const streakDays = getCurrentStreak(settings, currentDate);
   const {reviewCount} = getDayActivity(dailyActivity, currentDate);
   const streakText = `${streakDays}-day streak`;
@@ -54,7 +56,7 @@ export default function StreakCard({nowMs}) {
   );
 }
 
-function WeekDay({date, isToday, isActive}) {
+const WeekDay = memo(function WeekDay({date, isToday, isActive}) {
   const {colors} = useTheme();
   const backgroundColor = isActive ? colors.selected : colors.surfaceMuted;
   const borderColor = isToday ? colors.selected : backgroundColor;
@@ -70,7 +72,7 @@ function WeekDay({date, isToday, isActive}) {
       </AppText>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: {gap: spacing.sm},
