@@ -1,6 +1,7 @@
 import {nanoid} from 'nanoid/non-secure';
 import {LOG_SEGMENT_FORMAT, RECORD_FORMAT} from './recordFormats';
 import {parseStoredValue} from './storedFormat';
+import {stringifyRecord} from './stringifyRecord';
 
 /** @typedef {import('../domain/types').LearnerRecord} LearnerRecord */
 
@@ -32,7 +33,7 @@ export function createRecordRepository({storage, fileSystem}) {
    */
   async function saveRecord(record) {
     const storedRecord = await archiveOlderLogs(record);
-    await storage.setItem(RECORD_KEY, JSON.stringify(storedRecord));
+    await storage.setItem(RECORD_KEY, stringifyRecord(storedRecord));
     return storedRecord;
   }
 
