@@ -11,37 +11,37 @@ import CourseVoiceButton from './CourseVoiceButton';
  * clip. It renders nothing when there is no family recording.
  * @param {object} props
  * @param {import('../domain/types').Utterance} props.utterance
- * @param {boolean} [props.inline] Left-aligned and lighter, for a list row.
+ * @param {boolean} [props.inline] Left-aligned and shorter, for a list row.
  */
 export default function FamilyVoiceCredit({utterance, inline = false}) {
   const referenceClip = useReferenceClip(utterance);
   if (isCourseClip(referenceClip)) {
     return null;
   }
-  const inlineButtonProps = inline && {
-    kind: 'text',
-    'aria-label': `Course voice: ${utterance.romanized}`,
-    style: styles.inlineButton,
-  };
+  const {speakerName} = referenceClip;
   return (
-    <View style={[styles.row, !inline && styles.centered]}>
+    <View style={[styles.credit, !inline && styles.centered]}>
       <Badge
         tone="hint"
         icon="account-heart"
-        label={`${referenceClip.speakerName}’s voice`}
+        label={inline ? speakerName : `${speakerName}’s voice`}
       />
-      <CourseVoiceButton utterance={utterance} {...inlineButtonProps} />
+      <CourseVoiceButton
+        utterance={utterance}
+        kind="text"
+        style={styles.button}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
+  credit: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.sm,
   },
-  centered: {justifyContent: 'center', rowGap: spacing.sm},
-  inlineButton: {gap: 0, paddingHorizontal: 0},
+  centered: {justifyContent: 'center'},
+  button: {gap: 0, paddingHorizontal: 0},
 });

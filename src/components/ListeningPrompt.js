@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {spacing} from '../config/theme';
+import {isCourseClip} from '../domain/audioClip';
 import {
   useAutoplay,
   usePlaybackStatus,
@@ -32,6 +33,8 @@ export default function ListeningPrompt({utterance, compact}) {
   }
   useAutoplay(clip);
   useAnnouncement(QUESTION);
+  // The family voice's credit must not push the last option under the footer.
+  const hasLargeButton = !compact && isCourseClip(clip);
 
   return (
     <Panel grow={false} style={compact ? styles.compactPanel : styles.panel}>
@@ -47,7 +50,7 @@ export default function ListeningPrompt({utterance, compact}) {
         <PlayButton
           utterance={utterance}
           label="Play the word"
-          size={compact ? 'medium' : 'large'}
+          size={hasLargeButton ? 'large' : 'medium'}
         />
       </View>
       {hasFailed && <RomanizedText utterance={utterance} size="large" />}
@@ -57,7 +60,7 @@ export default function ListeningPrompt({utterance, compact}) {
 }
 
 const styles = StyleSheet.create({
-  panel: {minHeight: 220},
+  panel: {minHeight: 220, paddingVertical: spacing.md},
   compactPanel: {paddingVertical: spacing.sm},
   question: {maxWidth: '100%', alignItems: 'center', gap: spacing.md},
   row: {flexDirection: 'row'},
