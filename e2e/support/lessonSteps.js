@@ -56,7 +56,7 @@ const SPEAKING_STEPS = {
 };
 
 /**
- * Takes `word` from its Present card through both checks, correctly.
+ * Advances `word` from its Present card through both checks, correctly.
  *
  * @param {keyof typeof SPEAKING_STEPS} [speakingMode] `denied` needs a denied microphone.
  */
@@ -69,7 +69,7 @@ export async function finishLessonWord(page, word, speakingMode = 'silent') {
   await getButton(page, 'Got it').click();
 }
 
-/** Takes the open lesson through `words`, as far as Lesson complete. */
+/** Advances the open lesson through `words`, as far as Lesson complete. */
 export async function finishLessonWords(page, words, speakingMode) {
   for (const word of words) {
     await finishLessonWord(page, word, speakingMode);
@@ -78,7 +78,7 @@ export async function finishLessonWords(page, words, speakingMode) {
 }
 
 /**
- * Takes Home's next lesson and returns to Home.
+ * Completes Home's next lesson and returns to Home.
  *
  * @param {object[]} words From `getManifestLessonWords`.
  * @param {keyof typeof SPEAKING_STEPS} [speakingMode]

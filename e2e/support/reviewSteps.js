@@ -27,7 +27,7 @@ export async function gradeRemainingItems(page, gradeLabel) {
   }
 }
 
-/** Takes one review from Home and returns to Home. */
+/** Completes one review from Home and returns to Home. */
 export async function finishReview(page, gradeLabel) {
   await getButton(page, 'Review').click();
   await gradeRemainingItems(page, gradeLabel);

@@ -29,20 +29,35 @@ export function splitByStress({romanized, stressRanges}) {
   return segments.filter(segment => segment.text !== '');
 }
 
+/** Returns how many lines of `lineLength` characters `words` wrap to. */
+function countLines(words, lineLength) {
+  let lineCount = 1;
+  let columnIndex = 0;
+  for (const word of words) {
+    if (columnIndex + word.length > lineLength) {
+      lineCount += 1;
+      columnIndex = 0;
+    }
+    columnIndex += word.length + 1;
+  }
+  return lineCount;
+}
+
 /**
  * Returns the largest font size step, up to `maxFontSize`, at which `text` fits
  * in `lineWidth` without breaking a word; the smallest step when none does.
  * @param {{text: string, maxFontSize: number, lineWidth: number}} options
  */
 export function getFittedFontSize({text, maxFontSize, lineWidth}) {
-  const maxWordLength = Math.max(...text.split(' ').map(word => word.length));
+  const words = text.split(' ');
+  const maxWordLength = Math.max(...words.map(word => word.length));
   const fittedSize = FONT_SIZE_STEPS.find(fontSize => {
     const lineLength = lineWidth / (fontSize * CHARACTER_WIDTH_RATIO);
-    const lineCount = fontSize > MAX_WRAPPING_FONT_SIZE ? 1 : 2;
+    const maxLineCount = fontSize > MAX_WRAPPING_FONT_SIZE ? 1 : 2;
     return (
       fontSize <= maxFontSize &&
       maxWordLength <= lineLength &&
-      text.length <= lineLength * lineCount
+      countLines(words, lineLength) <= maxLineCount
     );
   });
   return fittedSize ?? Math.min(maxFontSize, FONT_SIZE_STEPS.at(-1));

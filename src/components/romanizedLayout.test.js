@@ -34,6 +34,12 @@ describe('getFittedFontSize', () => {
   test.each([
     ['keeps maxFontSize for a short word', 'izzayyak?', 46, 46],
     ['steps down to keep a phrase on one line', 'shāy bi-ni3nā3', 46, 38],
+    [
+      'steps down when whole words need a third line',
+      'il-mustashfa wi-l-agzakhāna fēn?',
+      46,
+      28,
+    ],
     ['stops at the smallest step', 'mumkin '.repeat(20), 46, 20],
     ['never exceeds maxFontSize', 'shāy', 16, 16],
   ])('%s', (_, text, maxFontSize, expectedSize) => {
