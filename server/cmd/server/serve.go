@@ -10,8 +10,6 @@ import (
 	"syscall"
 	"time"
 
-	"github.com/robfig/cron/v3"
-
 	"bolbol/server/internal/api"
 	"bolbol/server/internal/auth"
 	"bolbol/server/internal/config"
@@ -52,7 +50,7 @@ func runServe(ctx context.Context, logger *slog.Logger) error {
 	if err != nil {
 		return err
 	}
-	cleanupScheduler := startHourlyCleanup(ctx, store, logger)
+	cleanupScheduler := startCleanup(ctx, store, logger, cleanupInterval)
 	defer cleanupScheduler.Stop()
 
 	logger.Info("listening", "address", listener.Addr().String())
@@ -68,16 +66,4 @@ func openListener(address string) (net.Listener, error) {
 		return nil, fmt.Errorf("cannot listen on LISTEN_ADDRESS %q, expected [host]:port: %w", address, err)
 	}
 	return listener, nil
-}
-
-// startHourlyCleanup schedules the deletion of expired rows. It is idempotent, so every replica runs it.
-func startHourlyCleanup(ctx context.Context, store *storage.Store, logger *slog.Logger) *cron.Cron {
-	scheduler := cron.New()
-	scheduler.Schedule(cron.Every(time.Hour), cron.FuncJob(func() {
-		if err := store.DeleteExpiredRows(ctx, time.Now()); err != nil {
-			logger.Error("cleanup of expired rows failed", "error", err)
-		}
-	}))
-	scheduler.Start()
-	return scheduler
 }
