@@ -127,3 +127,17 @@ func TestAuthOperationsRejectInvalidBody(t *testing.T) {
 		})
 	}
 }
+
+func TestStalledBodyTimesOut(t *testing.T) {
+	t.Parallel()
+	server := servertest.StartServer(t)
+	// fasthttp reads the first 8 KiB of a body, and the handler reads the rest.
+	stalledRequests := []*servertest.PartialRequest{
+		server.StartRequest(servertest.Request{Method: http.MethodPost, Path: "/auth/login", Body: make([]byte, 100)}, 1),
+		server.StartRequest(servertest.Request{Method: http.MethodPost, Path: "/auth/login", Body: make([]byte, 12<<10)}, 1),
+	}
+
+	for _, request := range stalledRequests {
+		request.ReadResponse().RequireError(t, http.StatusRequestTimeout, model.ErrorCodeRequestTimeout)
+	}
+}
