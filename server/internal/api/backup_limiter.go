@@ -22,9 +22,11 @@ var (
 
 // backupLimiter bounds the memory and disk that backups take. A snapshot is in memory only while
 // the server and the database work on it. While a client sends or receives it, it is in a spool
-// file, which counts against that client's account only. So a slow client delays no other account.
+// file, which takes a permit of that client's account, and disk for the bytes written so far.
+// So a slow client delays no other account.
 type backupLimiter struct {
 	memory   *semaphore.Weighted
+	disk     *semaphore.Weighted
 	mutex    sync.Mutex
 	accounts map[uuid.UUID]*accountTransfers
 }
@@ -35,9 +37,10 @@ type accountTransfers struct {
 	referenceCount int
 }
 
-func newBackupLimiter() *backupLimiter {
+func newBackupLimiter(maxSpoolBytes int64) *backupLimiter {
 	return &backupLimiter{
 		memory:   semaphore.NewWeighted(maxSnapshotsInMemory),
+		disk:     semaphore.NewWeighted(maxSpoolBytes),
 		accounts: map[uuid.UUID]*accountTransfers{},
 	}
 }
@@ -64,7 +67,7 @@ func (l *backupLimiter) openSpoolFile(accountID uuid.UUID) (*spoolFile, error) {
 		transfers.permits.Release(1)
 		l.dereferenceAccount(accountID)
 	}
-	file, err := createSpoolFile(release)
+	file, err := createSpoolFile(l.disk, release)
 	if err != nil {
 		release()
 	}

@@ -100,3 +100,24 @@ func TestAbandonedTransfersReleaseTheirPermits(t *testing.T) {
 
 	server.UploadBackup(token, servertest.BuildSnapshot(1), revision).RequireStatus(t, http.StatusOK)
 }
+
+func TestUploadBeyondDiskLimitIsUnavailable(t *testing.T) {
+	t.Parallel()
+	server := servertest.StartServer(t, "MAX_SPOOL_MIB=33")
+	slowToken := createNumberedAccount(server, 0)
+	server.CreateBackup(slowToken, buildPaddedSnapshot(maxSnapshotBytes))
+	server.StartRequest(servertest.Request{Method: http.MethodGet, Path: "/backup", Token: slowToken}, 0).WaitForFirstByte()
+
+	response := server.UploadBackup(server.CreateAccount(email), largeSnapshot, "")
+
+	response.RequireError(t, http.StatusServiceUnavailable, model.ErrorCodeUnavailable)
+}
+
+func TestFinishedUploadReleasesItsDisk(t *testing.T) {
+	t.Parallel()
+	server := servertest.StartServer(t, "MAX_SPOOL_MIB=33")
+	token := server.CreateAccount(email)
+	revision := server.CreateBackup(token, buildPaddedSnapshot(maxSnapshotBytes))
+
+	server.UploadBackup(token, largeSnapshot, revision).RequireStatus(t, http.StatusOK)
+}

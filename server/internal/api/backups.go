@@ -58,12 +58,11 @@ func (h *handlers) DownloadBackup(c fiber.Ctx) error {
 	if err != nil {
 		return err
 	}
-	var byteCount int
 	err = h.backupLimiter.runWithMemoryPermit(func(ctx context.Context) error {
 		return h.Store.ReadBackup(ctx, accountID, func(backup storage.Backup) error { return writeBackup(spool, backup) })
 	})
 	if err == nil {
-		byteCount, err = spool.rewind()
+		err = spool.rewind()
 	}
 	if errors.Is(err, storage.ErrNotFound) {
 		err = apierror.New(model.ErrorCodeBackupNotFound, "the account has no backup")
@@ -74,7 +73,7 @@ func (h *handlers) DownloadBackup(c fiber.Ctx) error {
 	c.Set(fiber.HeaderCacheControl, "no-store")
 	c.Set(fiber.HeaderContentType, fiber.MIMEApplicationJSONCharsetUTF8)
 	// Fiber closes the stream when the response is written or fails.
-	return c.SendStream(spool, byteCount)
+	return c.SendStream(spool, spool.byteCount)
 }
 
 // startTransfer authenticates the request and opens a spool file for its account.

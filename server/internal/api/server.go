@@ -69,7 +69,7 @@ func Serve(ctx context.Context, listener net.Listener, options Options) error {
 		Options:            options,
 		audioDirectory:     filepath.Join(contentDirectory, "audio"),
 		manifests:          manifests,
-		backupLimiter:      newBackupLimiter(),
+		backupLimiter:      newBackupLimiter(options.Config.MaxSpoolMiB << 20),
 		upgradeToWebSocket: websocket.New(createManifestUpdateSender(ctx, manifests)),
 	})
 

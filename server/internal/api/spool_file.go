@@ -6,60 +6,83 @@ import (
 	"io"
 	"os"
 	"sync"
+
+	"golang.org/x/sync/semaphore"
 )
+
+var errSpoolAtCapacity = createUnavailableError("the server is at its limit of disk space for backup transfers")
 
 // spoolFile is a temporary file that holds a snapshot while a client sends or receives it.
 type spoolFile struct {
-	*os.File
+	file       *os.File
 	isUnlinked bool
-	onClose    func()
+	// disk has one permit per byte, shared by all spool files. This file holds byteCount of them.
+	disk      *semaphore.Weighted
+	byteCount int
+	release   func()
 }
 
-func createSpoolFile(onClose func()) (*spoolFile, error) {
+func createSpoolFile(disk *semaphore.Weighted, onClose func()) (*spoolFile, error) {
 	file, err := os.CreateTemp("", "bolbol-snapshot-")
 	if err != nil {
 		return nil, err
 	}
 	// Unlinking at once leaves no snapshot behind a killed process. Windows allows it only after Close.
-	return &spoolFile{File: file, isUnlinked: os.Remove(file.Name()) == nil, onClose: sync.OnceFunc(onClose)}, nil
+	spool := &spoolFile{file: file, isUnlinked: os.Remove(file.Name()) == nil, disk: disk}
+	spool.release = sync.OnceFunc(func() {
+		disk.Release(int64(spool.byteCount))
+		onClose()
+	})
+	return spool, nil
 }
 
 // checkSpoolDirectory fails at startup what would otherwise fail every backup.
 func checkSpoolDirectory() error {
-	file, err := createSpoolFile(func() {})
+	file, err := createSpoolFile(semaphore.NewWeighted(0), func() {})
 	if err != nil {
 		return fmt.Errorf("backups need a writable temporary directory: set TMPDIR to one: %w", err)
 	}
 	return file.Close()
 }
 
-// rewind moves from the end of the written data to its start, and returns its size.
-func (f *spoolFile) rewind() (int, error) {
-	byteCount, err := f.Seek(0, io.SeekCurrent)
-	if err != nil {
-		return 0, err
+// Write appends data, unless that exceeds the disk limit of all spool files.
+func (f *spoolFile) Write(data []byte) (int, error) {
+	if !f.disk.TryAcquire(int64(len(data))) {
+		return 0, errSpoolAtCapacity
 	}
-	_, err = f.Seek(0, io.SeekStart)
-	return int(byteCount), err
+	f.byteCount += len(data)
+	return f.file.Write(data)
+}
+
+// Read reads from the current offset.
+func (f *spoolFile) Read(buffer []byte) (int, error) {
+	return f.file.Read(buffer)
+}
+
+// WriteTo lets a response copy the file to its socket with sendfile.
+func (f *spoolFile) WriteTo(destination io.Writer) (int64, error) {
+	return f.file.WriteTo(destination)
+}
+
+// rewind moves the offset to the start of the written data.
+func (f *spoolFile) rewind() error {
+	_, err := f.file.Seek(0, io.SeekStart)
+	return err
 }
 
 // readAll returns the written data.
 func (f *spoolFile) readAll() ([]byte, error) {
-	byteCount, err := f.rewind()
-	if err != nil {
-		return nil, err
-	}
-	data := make([]byte, byteCount)
-	_, err = io.ReadFull(f, data)
+	data := make([]byte, f.byteCount)
+	_, err := f.file.ReadAt(data, 0)
 	return data, err
 }
 
 // Close deletes the file.
 func (f *spoolFile) Close() error {
-	defer f.onClose()
-	err := f.File.Close()
+	defer f.release()
+	err := f.file.Close()
 	if !f.isUnlinked {
-		err = errors.Join(err, os.Remove(f.Name()))
+		err = errors.Join(err, os.Remove(f.file.Name()))
 	}
 	return err
 }

@@ -12,7 +12,11 @@ import (
 	"github.com/caarlos0/env/v11"
 )
 
-const minJWTSecretBytes = 32
+const (
+	minJWTSecretBytes = 32
+	// minSpoolMiB holds the largest snapshot together with the envelope of its download.
+	minSpoolMiB = 33
+)
 
 // TLSMode is the transport security of an SMTP connection.
 type TLSMode string
@@ -48,6 +52,7 @@ type HTTP struct {
 	TrustedProxies             []string `env:"TRUSTED_PROXIES"`
 	AllowedOrigins             []string `env:"ALLOWED_ORIGINS"`
 	AuthRequestsPerMinutePerIP int      `env:"AUTH_REQUESTS_PER_MINUTE_PER_IP" envDefault:"60"`
+	MaxSpoolMiB                int64    `env:"MAX_SPOOL_MIB" envDefault:"2048"`
 }
 
 // Server is the configuration of `server serve`.
@@ -112,6 +117,9 @@ func (h HTTP) validate() error {
 	var errs []error
 	if h.AuthRequestsPerMinutePerIP < 1 {
 		errs = append(errs, fmt.Errorf("AUTH_REQUESTS_PER_MINUTE_PER_IP is %d, expected at least 1", h.AuthRequestsPerMinutePerIP))
+	}
+	if h.MaxSpoolMiB < minSpoolMiB {
+		errs = append(errs, fmt.Errorf("MAX_SPOOL_MIB is %d, expected at least %d", h.MaxSpoolMiB, minSpoolMiB))
 	}
 	for _, proxy := range h.TrustedProxies {
 		if !isAddressOrPrefix(proxy) {

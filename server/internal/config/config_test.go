@@ -26,7 +26,7 @@ func TestLoadServerAppliesSafeDefaults(t *testing.T) {
 	server, err := loadServerWith()
 
 	require.NoError(t, err)
-	assert.Equal(t, config.HTTP{ListenAddress: ":8080", ContentDirectory: "/srv/content", AuthRequestsPerMinutePerIP: 60}, server.HTTP)
+	assert.Equal(t, config.HTTP{ListenAddress: ":8080", ContentDirectory: "/srv/content", AuthRequestsPerMinutePerIP: 60, MaxSpoolMiB: 2048}, server.HTTP)
 	assert.Equal(t, config.TLSModeStartTLS, server.SMTP.TLS)
 }
 
@@ -63,6 +63,7 @@ func TestLoadServerNamesInvalidVariable(t *testing.T) {
 		"TRUSTED_PROXIES":                 "proxy.example.com",
 		"ALLOWED_ORIGINS":                 "https://example.com/path",
 		"AUTH_REQUESTS_PER_MINUTE_PER_IP": "0",
+		"MAX_SPOOL_MIB":                   "32",
 	} {
 		t.Run(name, func(t *testing.T) {
 			_, err := loadServerWith(name + "=" + value)
