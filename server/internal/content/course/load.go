@@ -24,7 +24,9 @@ var (
 	// leadingApostrophePattern matches a glottal stop typed as ' at the start
 	// of a romanized value, where YAML would read an opening quote.
 	leadingApostrophePattern = regexp.MustCompile(`(?m)^([ -]*(?:syllables|formal): +)'`)
-	whiteSpaceReplacer       = strings.NewReplacer("\r\n", "\n", "\r", "\n", "\u00a0", " ")
+	// innerTabPattern matches tabs that are not indentation. The parser drops them, which joins two words.
+	innerTabPattern    = regexp.MustCompile(`(\S) *\t[ \t]*`)
+	whiteSpaceReplacer = strings.NewReplacer("\r\n", "\n", "\r", "\n", "\u00a0", " ")
 )
 
 // Load reads and validates courseDirectory/units/*.yaml. Mistakes in the source
@@ -57,9 +59,16 @@ func listUnitFiles(unitDirectory string) ([]string, error) {
 	}
 	var paths []string
 	for _, entry := range entries {
-		isYAML := slices.Contains([]string{".yaml", ".yml"}, strings.ToLower(filepath.Ext(entry.Name())))
-		if isYAML && !strings.HasPrefix(entry.Name(), ".") {
-			paths = append(paths, filepath.Join(unitDirectory, entry.Name()))
+		if strings.HasPrefix(entry.Name(), ".") {
+			continue
+		}
+		path := filepath.Join(unitDirectory, entry.Name())
+		switch extension := strings.ToLower(filepath.Ext(path)); extension {
+		case ".yaml", ".yml":
+			paths = append(paths, path)
+		case ".txt", ".rtf":
+			// Notepad and TextEdit append these, and skipping the file would omit its unit.
+			return nil, fmt.Errorf("%s: file extension is %q, expected .yaml; save it as plain text and rename it", path, extension)
 		}
 	}
 	if len(paths) == 0 {
@@ -88,6 +97,7 @@ func parseYAML(path, text string, collector *problemCollector) ast.Node {
 		return nil
 	}
 	text = leadingApostrophePattern.ReplaceAllString(text, "${1}"+romanization.GlottalStop)
+	text = innerTabPattern.ReplaceAllString(text, "${1} ")
 	file, err := parser.ParseBytes([]byte(text), 0)
 	if err != nil {
 		line, message := 1, err.Error()

@@ -2,6 +2,8 @@ package course_test
 
 import (
 	"fmt"
+	"os"
+	"path/filepath"
 	"strings"
 	"testing"
 
@@ -57,6 +59,8 @@ func TestLoadReportsStructuralMistakes(t *testing.T) {
 		"second document":   {"dialogue:", "---\ndialogue:", 1, "one unit per file"},
 		"invalid syllables": {"AH.lan", "ah.lan", 17, "stressed syllable count is 0"},
 		"quoted syllables":  {"AH.lan", "'AH.lan'", 17, "single quotes"},
+		"quoted formal":     {"ṣabāḥ al-khayr", "'ṣabāḥ al-khayr'", 15, "single quotes"},
+		"hash in value":     {"english: Hello", "english: Room #5", 19, "drops the text from # on"},
 	})
 }
 
@@ -97,6 +101,23 @@ func TestLoadReadsScalarsAsTyped(t *testing.T) {
 			assert.Equal(t, english, fixture.LoadCourse().Words()[0].English)
 		})
 	}
+}
+
+func TestLoadKeepsQuotedHashAndIgnoresComments(t *testing.T) {
+	fixture := contenttest.NewFixture(t)
+	fixture.ReplaceText("english: Good morning", "# Above\n        english: \"Room #5\" # Beside\n        # Below")
+
+	assert.Equal(t, "Room #5", fixture.LoadCourse().Words()[0].English)
+}
+
+func TestLoadRejectsUnitSavedAsTextFile(t *testing.T) {
+	fixture := contenttest.NewFixture(t)
+	path := filepath.Join(filepath.Dir(fixture.UnitPath), "02-family.yaml.txt")
+	require.NoError(t, os.WriteFile(path, nil, 0o644))
+
+	_, err := course.Load(fixture.CourseDirectory)
+
+	assert.ErrorContains(t, err, path+`: file extension is ".txt", expected .yaml`)
 }
 
 func TestLoadRejectsDirectoryWithoutUnits(t *testing.T) {

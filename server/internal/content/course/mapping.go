@@ -121,11 +121,21 @@ func (fields *mapping) convertToText(name string, node ast.Node) string {
 	case *ast.LiteralNode:
 		return normalizeText(scalar.Value.Value)
 	case *ast.StringNode, *ast.IntegerNode, *ast.FloatNode, *ast.BoolNode, *ast.NullNode:
+		if isCutByComment(scalar.GetToken()) {
+			fields.collector.addProblem(fields.LocateField(name),
+				"field %q: YAML drops the text from # on; put the value in double quotes, or the comment on its own line", name)
+		}
 		return normalizeText(scalar.GetToken().Value)
 	default:
 		fields.collector.addProblem(fields.LocateField(name), "field %q must be text; put its value in double quotes", name)
 		return ""
 	}
+}
+
+// isCutByComment reports whether an unquoted value has a comment on its line, as "Room #5" has.
+func isCutByComment(value *token.Token) bool {
+	isQuoted := value.Type == token.DoubleQuoteType || value.Type == token.SingleQuoteType
+	return !isQuoted && value.NextType() == token.CommentType && value.Next.Position.Line == value.Position.Line
 }
 
 // rejectUnknownFields reports the fields that no read method has asked for.

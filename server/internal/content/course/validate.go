@@ -15,6 +15,8 @@ const (
 	minLineCount = 6
 	maxLineCount = 10
 	roleCount    = 2
+
+	qaf = "ق"
 )
 
 var (
@@ -134,6 +136,9 @@ func (checks validator) checkUtterance(utterance Utterance) {
 		checks.addProblem(position, "syllables: do not put this value in single quotes; ’ starts a word only for ق")
 		return
 	}
+	if slices.ContainsFunc(utterance.Phrase, startsWithGlottalStop) && utterance.Arabic != "" && !strings.Contains(utterance.Arabic, qaf) {
+		checks.addProblem(position, "syllables: ’ starts a word only for ق, and arabic has no ق; remove the ’, or spell the word with ق")
+	}
 	if err := utterance.Phrase.CheckStress(); err != nil && utterance.StressException == "" {
 		checks.addProblem(position, "syllables: %v; correct it, or give the reason in stressException", err)
 	}
@@ -152,7 +157,11 @@ func isSingleQuoted(utterance Utterance) bool {
 	text := utterance.Phrase.String()
 	return strings.HasPrefix(text, romanization.GlottalStop) &&
 		strings.HasSuffix(text, romanization.GlottalStop) &&
-		!strings.HasPrefix(utterance.Arabic, "ق")
+		!strings.HasPrefix(utterance.Arabic, qaf)
+}
+
+func startsWithGlottalStop(word romanization.Word) bool {
+	return strings.HasPrefix(word.String(), romanization.GlottalStop)
 }
 
 func (checks validator) checkReplies(words []Word) {

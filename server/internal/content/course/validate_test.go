@@ -43,6 +43,7 @@ func TestLoadReportsWordMistakes(t *testing.T) {
 		"group as speaker":       {"dependsOn: listener", "dependsOn: speaker", 27, "requires dependsOn: listener"},
 		"stress against rule":    {"iz.ZAY.yik?", "IZ.zay.yik?", 30, "by Cairo's rule"},
 		"unassimilated article":  {"MA.3a s-sa", "MA.3a l-sa", 41, "write what is heard"},
+		"initial hamza":          {"IN.ta", "’IN.ta", 36, "arabic has no ق"},
 		"Latin in Arabic field":  {"أهلا", "ahlan", 18, "not in Arabic script"},
 		"capital in formal word": {"formal: ṣabāḥ", "formal: Ṣabāḥ", 15, "not in the romanization alphabet"},
 	})

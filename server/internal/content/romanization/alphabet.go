@@ -33,11 +33,14 @@ var letterHints = map[rune]string{
 	'‘': "write ع as 3 and the glottal stop as ’",
 }
 
-// CheckFormal reports the first letter of text that is not in the alphabet for
-// formal Arabic, which adds th, dh and j and has no stress marks.
+// CheckFormal reports the first mistake in romanized formal Arabic, which adds
+// th, dh and j to the alphabet and has no stress marks.
 func CheckFormal(text string) error {
 	isSeparator := func(character rune) bool { return strings.ContainsRune(" -"+punctuationMarks, character) }
 	for word := range strings.FieldsFuncSeq(text, isSeparator) {
+		if strings.HasPrefix(word, GlottalStop) {
+			return fmt.Errorf("%q starts with ’; omit an initial hamza, write ق as q, and do not put this value in single quotes", word)
+		}
 		if _, err := splitPhonemes(word, formalAlphabet); err != nil {
 			return err
 		}
