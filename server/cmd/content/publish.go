@@ -18,7 +18,7 @@ func newPublishCommand() *cobra.Command {
 	var options publish.Options
 	command.Flags().StringVar(&options.OutputDirectory, "output-directory", "", "the server's content directory (required)")
 	command.Flags().BoolVar(&options.RecordedOnly, "recorded-only", false, "publish only the leading lessons that have every clip")
-	command.Flags().BoolVar(&options.AllowRemoval, "allow-removal", false, "allow dropping a published lesson or word id")
+	command.Flags().BoolVar(&options.AllowRemoval, "allow-removal", false, "allow dropping a published lesson, word or dialogue")
 	cobra.CheckErr(command.MarkFlagRequired("output-directory"))
 	command.RunE = func(command *cobra.Command, _ []string) error {
 		source, library, err := flags.loadSources()

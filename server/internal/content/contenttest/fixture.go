@@ -5,6 +5,7 @@ import (
 	"embed"
 	"os"
 	"path/filepath"
+	"strconv"
 	"strings"
 	"testing"
 
@@ -58,6 +59,15 @@ func (fixture Fixture) ReplaceText(oldText, newText string) {
 func (fixture Fixture) RemoveClip(clipID string) {
 	fixture.t.Helper()
 	require.NoError(fixture.t, os.Remove(filepath.Join(fixture.AudioDirectory, clipID+".mp3")))
+}
+
+// RenameClip gives a clip the id of a renamed utterance.
+func (fixture Fixture) RenameClip(oldID, newID string) {
+	fixture.t.Helper()
+	metadataPath := filepath.Join(fixture.AudioDirectory, clips.MetadataFileName)
+	metadata := strings.Replace(ReadFile(fixture.t, metadataPath), strconv.Quote(oldID), strconv.Quote(newID), 1)
+	require.NoError(fixture.t, os.WriteFile(metadataPath, []byte(metadata), 0o644))
+	require.NoError(fixture.t, os.Rename(filepath.Join(fixture.AudioDirectory, oldID+".mp3"), filepath.Join(fixture.AudioDirectory, newID+".mp3")))
 }
 
 // LoadCourse returns the course, which must be valid.

@@ -33,7 +33,7 @@ type Options struct {
 	OutputDirectory string
 	// RecordedOnly limits the course to its leading lessons that have every clip.
 	RecordedOnly bool
-	// AllowRemoval permits dropping a lesson or word id that is already published.
+	// AllowRemoval permits dropping a lesson, word or dialogue that is already published.
 	AllowRemoval bool
 }
 
@@ -47,16 +47,21 @@ type Result struct {
 // error the published course is unchanged. Earlier audio files stay, since a
 // phone may still hold an earlier manifest.
 func WriteCourse(source course.Course, library clips.Library, options Options) (Result, error) {
-	source, err := selectPublishable(source, library, options.RecordedOnly)
+	manifestPath := filepath.Join(options.OutputDirectory, manifestFileName)
+	previous, err := readManifest(manifestPath)
+	if err != nil {
+		return Result{}, err
+	}
+	if options.RecordedOnly && !options.AllowRemoval {
+		if err := checkPublishedPartIsRecorded(source, library, previous); err != nil {
+			return Result{}, err
+		}
+	}
+	source, err = selectPublishable(source, library, options.RecordedOnly)
 	if err != nil {
 		return Result{}, err
 	}
 	clipsByID, err := readClips(source, library)
-	if err != nil {
-		return Result{}, err
-	}
-	manifestPath := filepath.Join(options.OutputDirectory, manifestFileName)
-	previous, err := readManifest(manifestPath)
 	if err != nil {
 		return Result{}, err
 	}

@@ -77,6 +77,7 @@ func TestWriteCourseGivesSameManifestForEquivalentSource(t *testing.T) {
 		"ASCII apostrophe":   strings.NewReplacer("’", "'").Replace,
 		"half ring":          strings.NewReplacer("’", "ʾ").Replace,
 		"no-break spaces":    strings.NewReplacer(" ", "\u00a0").Replace,
+		"tab between words":  strings.NewReplacer("Good morning", "Good\tmorning").Replace,
 		"direction marks":    strings.NewReplacer("arabic: ", "arabic: \u200f").Replace,
 	} {
 		t.Run(name, func(t *testing.T) {
@@ -119,9 +120,9 @@ func TestWriteCourseLeavesManifestUnchangedOnError(t *testing.T) {
 		`removed: lesson "having-coffee"`: func(publisher *publisher) {
 			publisher.ReplaceText("id: having-coffee", "id: coffee-time")
 		},
-		`word "coffee"`: func(publisher *publisher) {
-			publisher.RemoveClip("coffee")
-			publisher.RecordedOnly = true
+		`removed: word "coffee"`: func(publisher *publisher) {
+			publisher.ReplaceText("id: coffee", "id: black-coffee")
+			publisher.RenameClip("coffee", "black-coffee")
 		},
 		"expected at most 1900000": func(publisher *publisher) {
 			publisher.ReplaceText("title: Greetings", "title: "+strings.Repeat("a", 1_900_000))

@@ -4,6 +4,7 @@ import (
 	"fmt"
 	"slices"
 
+	"bolbol/server/internal/api/model"
 	"bolbol/server/internal/content/clips"
 	"bolbol/server/internal/content/course"
 )
@@ -46,4 +47,29 @@ func selectRecordedLessons(source course.Course, library clips.Library) course.C
 		}
 	}
 	return recorded
+}
+
+// checkPublishedPartIsRecorded names the missing clips for which selectRecordedLessons would drop
+// a lesson or dialogue of previous.
+func checkPublishedPartIsRecorded(source course.Course, library clips.Library, previous model.Manifest) error {
+	publishedLessons := indexLessons(previous)
+	var utterances []course.Utterance
+	requiredCount := 0
+	for _, unit := range source.Units {
+		for _, lesson := range unit.Lessons {
+			utterances = append(utterances, lesson.Utterances()...)
+			if _, isPublished := publishedLessons[lesson.ID]; isPublished {
+				requiredCount = len(utterances)
+			}
+		}
+		hasDialogue := func(published model.Unit) bool { return published.ID == unit.ID && published.Dialogue != nil }
+		if slices.ContainsFunc(previous.Units, hasDialogue) {
+			utterances = append(utterances, unit.Dialogue.Utterances()...)
+			requiredCount = len(utterances)
+		}
+	}
+	if missing := library.FindMissingClips(utterances[:requiredCount]); len(missing) > 0 {
+		return fmt.Errorf("%w\nimport these clips; without them, published lessons or dialogues would be removed", missing)
+	}
+	return nil
 }

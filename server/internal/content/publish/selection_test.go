@@ -1,6 +1,7 @@
 package publish_test
 
 import (
+	"fmt"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -45,4 +46,26 @@ func TestRecordedOnlyRejectsIncompleteFirstLesson(t *testing.T) {
 	_, err := newRecordedOnlyPublisher(t, "how-are-you.group").writeCourse()
 
 	assert.ErrorContains(t, err, `first lesson "saying-hello" is not fully recorded`)
+}
+
+func TestRecordedOnlyNamesMissingClipOfPublishedPart(t *testing.T) {
+	for _, clipID := range []string{"coffee", "offer.line"} {
+		t.Run(clipID, func(t *testing.T) {
+			publisher := newPublisher(t)
+			publisher.RecordedOnly = true
+			publisher.publishManifest(t)
+			publisher.RemoveClip(clipID)
+
+			_, err := publisher.writeCourse()
+
+			assert.ErrorContains(t, err, fmt.Sprintf("clip %q is missing", clipID))
+		})
+	}
+}
+
+func TestRecordedOnlyRepublishesIncompleteCourse(t *testing.T) {
+	publisher := newRecordedOnlyPublisher(t, "coffee")
+	expected := publisher.publishManifest(t)
+
+	assert.Equal(t, expected, publisher.publishManifest(t))
 }
