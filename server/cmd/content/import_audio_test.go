@@ -120,6 +120,18 @@ func TestImportAudioWritesNothingForDirectoryWithUnknownID(t *testing.T) {
 	assert.Empty(t, listImportedIDs(t, fixture))
 }
 
+func TestImportAudioWritesNothingForDirectoryWithUnsupportedFormat(t *testing.T) {
+	fixture := contenttest.NewFixture(t)
+	directory := t.TempDir()
+	writeRecording(t, directory, "hello.wav", 0.3)
+	require.NoError(t, os.WriteFile(filepath.Join(directory, "coffee.amr"), nil, 0o644))
+
+	_, err := runImport(fixture, directory)
+
+	require.ErrorContains(t, err, `coffee.amr: file extension is ".amr"`)
+	assert.Empty(t, listImportedIDs(t, fixture))
+}
+
 func TestImportAudioRejectsInvalidArguments(t *testing.T) {
 	path := writeRecording(t, t.TempDir(), "a.wav", 0.3)
 	for expectedMessage, arguments := range map[string][]string{

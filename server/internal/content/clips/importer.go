@@ -172,12 +172,13 @@ func matchClipFiles(directoryPath string, utterances []course.Utterance) ([]clip
 	pathsByID := map[string]string{}
 	for _, entry := range entries {
 		name := entry.Name()
-		if strings.HasPrefix(name, ".") || !audio.HasAudioExtension(name) {
-			continue
-		}
 		path := filepath.Join(directoryPath, name)
 		id := strings.ToLower(strings.TrimSuffix(name, filepath.Ext(name)))
 		utterance, isKnown := utterancesByID[id]
+		// A file named by a clip id is kept in any format, so that decoding reports an unsupported one.
+		if entry.IsDir() || strings.HasPrefix(name, ".") || (!isKnown && !audio.HasAudioExtension(name)) {
+			continue
+		}
 		if !isKnown {
 			problems = append(problems, fmt.Errorf("%s: %q is not a clip id; the recording script shows each id", path, id))
 		} else if otherPath, isDuplicate := pathsByID[id]; isDuplicate {
