@@ -34,6 +34,29 @@ func TestValidateListsMissingClipsWithoutFailing(t *testing.T) {
 	assert.Contains(t, output, "17 of 18 clips are recorded")
 }
 
+func TestValidateOnlyCountsUnrecordedLessonsAndDialogues(t *testing.T) {
+	fixture := contenttest.NewFixture(t)
+	fixture.AudioDirectory = t.TempDir()
+
+	output, err := runCommand(fixture, "validate")
+
+	require.NoError(t, err)
+	assert.Equal(t, `The course text is valid: 1 units, 2 lessons, 10 words.
+0 of 18 clips are recorded.
+Lessons and dialogues with no recording yet: 3, starting with lesson "saying-hello". --all lists their clips.
+`, output)
+}
+
+func TestValidateAllListsClipsOfUnrecordedLesson(t *testing.T) {
+	fixture := contenttest.NewFixture(t)
+	fixture.AudioDirectory = t.TempDir()
+
+	output, err := runCommand(fixture, "validate", "--all")
+
+	require.NoError(t, err)
+	assert.Contains(t, output, `clip "hello" is missing`)
+}
+
 func TestPublishWritesNothingForInvalidSource(t *testing.T) {
 	fixture := contenttest.NewFixture(t)
 	fixture.ReplaceText("AH.lan", "ah.lan")
