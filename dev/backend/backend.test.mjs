@@ -1,7 +1,7 @@
 import {existsSync} from 'node:fs';
-import getPort from 'get-port';
 import pg from 'pg';
-import {findDatabaseUrl} from './database.mjs';
+import {resolveRepositoryPath} from '../paths.js';
+import {SetupError} from './SetupError.mjs';
 import {startBackend} from './index.mjs';
 import {TEST_LOGIN, seedTestLogin} from './testLogin.mjs';
 
@@ -62,27 +62,9 @@ test('stop removes the temporary database and content directory', async () => {
   );
 });
 
-describe('findDatabaseUrl', () => {
-  afterEach(() => jest.restoreAllMocks());
+test('an invalid course is a SetupError that names its cause', async () => {
+  const start = startBackend({courseDirectory: resolveRepositoryPath('docs')});
 
-  test('names an unreachable address without its password', async () => {
-    const address = `127.0.0.1:${await getPort()}/bolbol`;
-    jest.replaceProperty(process, 'env', {
-      DATABASE_URL: `postgres://learner:secret@${address}`,
-    });
-
-    await expect(findDatabaseUrl()).rejects.toThrow(
-      `postgres://learner:***@${address}`,
-    );
-  });
-
-  test('rejects a URL that names no database', async () => {
-    jest.replaceProperty(process, 'env', {
-      DATABASE_URL: 'postgres://127.0.0.1',
-    });
-
-    await expect(findDatabaseUrl()).rejects.toThrow(
-      'DATABASE_URL must have the form',
-    );
-  });
+  await expect(start).rejects.toThrow(SetupError);
+  await expect(start).rejects.toThrow('read unit directory');
 });

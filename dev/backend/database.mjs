@@ -89,7 +89,11 @@ export async function createDatabase(databaseUrl) {
     await queryServer(
       databaseUrl,
       `CREATE DATABASE ${pg.escapeIdentifier(name)}`,
-    );
+    ).catch(error => {
+      throw new SetupError(
+        `Cannot create ${redactPassword(databaseUrl)}: ${error.message}\nSet DATABASE_URL for a user that may create databases.`,
+      );
+    });
   }
 }
 

@@ -51,5 +51,9 @@ export async function publishCourse(courseDirectory, contentDirectory) {
     `--output-directory=${contentDirectory}`,
     // Switching to an older branch removes words from the development course.
     '--allow-removal',
-  ]);
+  ]).catch(error => {
+    throw new SetupError(
+      `The course cannot be published. If a clip is missing, \`npm run generate:audio\` makes its placeholder.\n${error.stderr || error.message}`,
+    );
+  });
 }
