@@ -23,16 +23,16 @@ func loadProblems(t *testing.T, fixture contenttest.Fixture) course.Problems {
 	return problems
 }
 
-// mistake is one edit of the fixture, and the only problem that it must cause.
-type mistake struct {
+// invalidEdit is one edit of the fixture, and the only problem that it must cause.
+type invalidEdit struct {
 	oldText, newText string
 	expectedLine     int
 	expectedMessage  string
 }
 
-func assertMistakesReported(t *testing.T, mistakes map[string]mistake) {
+func assertProblemsReported(t *testing.T, edits map[string]invalidEdit) {
 	t.Helper()
-	for name, edit := range mistakes {
+	for name, edit := range edits {
 		t.Run(name, func(t *testing.T) {
 			fixture := contenttest.NewFixture(t)
 			fixture.ReplaceText(edit.oldText, edit.newText)
@@ -46,8 +46,8 @@ func assertMistakesReported(t *testing.T, mistakes map[string]mistake) {
 	}
 }
 
-func TestLoadReportsStructuralMistakes(t *testing.T) {
-	assertMistakesReported(t, map[string]mistake{
+func TestLoadReportsStructuralProblems(t *testing.T) {
+	assertProblemsReported(t, map[string]invalidEdit{
 		"colon in value":    {"Say it before noon.", "Say it: before noon.", 14, "double quotes"},
 		"tab indentation":   {"    title: Saying", "\ttitle: Saying", 6, "invalid YAML"},
 		"repeated field":    {"english: Hello\n", "english: Hello\n        english: Hi\n", 20, "already defined"},

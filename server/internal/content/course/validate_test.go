@@ -28,8 +28,8 @@ const (
 `
 )
 
-func TestLoadReportsWordMistakes(t *testing.T) {
-	assertMistakesReported(t, map[string]mistake{
+func TestLoadReportsWordProblems(t *testing.T) {
+	assertProblemsReported(t, map[string]invalidEdit{
 		"id is not a slug":       {"id: hello", "id: ../hello", 16, "small letters and digits"},
 		"duplicate id":           {"id: you", "id: hello", 35, `duplicate word id "hello", first used at`},
 		"duplicate word":         {"ṬĀ.li.ba", "AH.lan!", 71, `duplicate romanized word "ahlan"`},
@@ -49,8 +49,8 @@ func TestLoadReportsWordMistakes(t *testing.T) {
 	})
 }
 
-func TestLoadReportsDialogueMistakes(t *testing.T) {
-	assertMistakesReported(t, map[string]mistake{
+func TestLoadReportsDialogueProblems(t *testing.T) {
+	assertProblemsReported(t, map[string]invalidEdit{
 		"too few lines":     {greetingLine, "", 82, "line count is 5, expected 6 to 10"},
 		"three roles":       {"[Neighbour, Host]", "[Neighbour, Host, Guest]", 81, "expected 2 different roles"},
 		"unknown role":      {"role: Host", "role: Guest", 89, `role is "Guest"`},
