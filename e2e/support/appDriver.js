@@ -5,10 +5,17 @@ import {RECORD_KEY} from '../../src/services/recordRepository';
 /** Runs in the page. The player's element is outside the document, so this wraps `play`. */
 function trackPlayedUris() {
   const {play} = HTMLMediaElement.prototype;
-  const recordUri = event => window.playedUris.push(event.target.src);
+  // The next clip of a sequence replaces the source before `ended` is dispatched,
+  // so this listens to the last `timeupdate`, ahead of the player's own listener.
+  function recordEndedUri({target}) {
+    if (target.ended) {
+      window.playedUris.push(target.src);
+      target.removeEventListener('timeupdate', recordEndedUri, {capture: true});
+    }
+  }
   window.playedUris = [];
   HTMLMediaElement.prototype.play = function playAndTrack() {
-    this.addEventListener('ended', recordUri);
+    this.addEventListener('timeupdate', recordEndedUri, {capture: true});
     return play.call(this);
   };
 }
