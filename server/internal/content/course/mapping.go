@@ -13,6 +13,9 @@ import (
 
 const zeroWidthSpace = '\u200b'
 
+// proseFields hold English that learners read, in which # may be meant as text.
+var proseFields = []string{"title", "situation", "outcome", "english", "context"}
+
 var apostropheReplacer = strings.NewReplacer(
 	"'", romanization.GlottalStop, "ʾ", romanization.GlottalStop, "ʼ", romanization.GlottalStop)
 
@@ -121,7 +124,7 @@ func (fields *mapping) convertToText(name string, node ast.Node) string {
 	case *ast.LiteralNode:
 		return normalizeText(scalar.Value.Value)
 	case *ast.StringNode, *ast.IntegerNode, *ast.FloatNode, *ast.BoolNode, *ast.NullNode:
-		if isCutByComment(scalar.GetToken()) {
+		if slices.Contains(proseFields, name) && isCutByComment(scalar.GetToken()) {
 			fields.collector.addProblem(fields.LocateField(name),
 				"field %q: YAML drops the text from # on; put the value in double quotes, or the comment on its own line", name)
 		}

@@ -78,6 +78,7 @@ func TestWriteCourseGivesSameManifestForEquivalentSource(t *testing.T) {
 		"half ring":          strings.NewReplacer("’", "ʾ").Replace,
 		"no-break spaces":    strings.NewReplacer(" ", "\u00a0").Replace,
 		"tab between words":  strings.NewReplacer("Good morning", "Good\tmorning").Replace,
+		"inline comment":     strings.NewReplacer("id: hello", "id: hello # Checked").Replace,
 		"direction marks":    strings.NewReplacer("arabic: ", "arabic: \u200f").Replace,
 	} {
 		t.Run(name, func(t *testing.T) {
