@@ -23,23 +23,16 @@ export default function UnreadableHistoryScreen({navigation}) {
     <Screen
       header={<ScreenHeader onBack={navigation.goBack} />}
       footer={
-        <>
-          <Button
-            label="Back up without it"
-            loading={isPending}
-            onPress={backUpReadableLogs}
-          />
-          <Button
-            kind="secondary"
-            label="Not now"
-            onPress={navigation.goBack}
-          />
-        </>
+        <Button
+          label="Back up without it"
+          loading={isPending}
+          onPress={backUpReadableLogs}
+        />
       }>
       <StateView
         icon="history"
         title="Some history didn’t open"
-        text="The list of some past answers is damaged on this phone. Your lessons, streak and review dates are fine. Backing up now leaves those answers out for good."
+        text="Backing up drops the damaged answers for good. Your lessons, streak and review dates are fine."
       />
     </Screen>
   );
