@@ -1,5 +1,11 @@
 import {existsSync} from 'node:fs';
 import path from 'node:path';
+import {resolveRepositoryPath} from '../../dev/paths';
+
+/** What Chromium's fake microphone plays. globalSetup.js writes it. */
+export const MICROPHONE_FILE_PATH = resolveRepositoryPath(
+  '.cache/microphone.wav',
+);
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
@@ -26,6 +32,7 @@ export function createLaunchOptions() {
       '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
       '--no-proxy-server',
       '--use-fake-device-for-media-stream',
+      `--use-file-for-fake-audio-capture=${MICROPHONE_FILE_PATH}`,
     ],
   };
 }
