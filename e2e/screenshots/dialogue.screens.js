@@ -1,4 +1,3 @@
-import {joinClitics} from '../../src/components/romanizedLayout';
 import {expect, test} from '../support';
 import {
   openDialogue,
@@ -31,9 +30,7 @@ test('a transcript and its turns', async ({
   const unit = await openDoneUnit({app, backend}, LONG_LINE_UNIT_INDEX);
   const {dialogue} = unit;
   await openDialogue(page, unit);
-  await page
-    .getByText(joinClitics(dialogue.lines[1].romanized), {exact: true})
-    .click();
+  await page.getByText(dialogue.roles[1], {exact: true}).first().click();
   await captureScreen('dialogue-transcript');
   await getButton(page, 'Take a role').click();
   await captureScreen('dialogue-roles');
