@@ -5,6 +5,7 @@ import Badge from '../../components/Badge';
 import Bubble from '../../components/Bubble';
 import Divider from '../../components/Divider';
 import FamilyVoiceCredit from '../../components/FamilyVoiceCredit';
+import {useIsLargeText} from '../../components/FontScaleContext';
 import {formatPrompt} from '../../components/formatText';
 import Icon from '../../components/Icon';
 import PlayButton from '../../components/PlayButton';
@@ -53,6 +54,7 @@ function RecognitionFace({word, form, isBack}) {
           <GestureHint />
         )}
       </View>
+      <FamilyVoiceCredit utterance={utterance} />
     </>
   );
 }
@@ -90,6 +92,7 @@ function ProductionFace({word, form, isBack}) {
         />
       </View>
       <CardAudio utterance={utterance} />
+      <FamilyVoiceCredit utterance={utterance} />
     </>
   );
 }
@@ -99,21 +102,19 @@ function CardAudio({utterance, isSecondary = false}) {
   const isShortScreen = useIsShortScreen();
   useAutoplay(useReferenceClip(utterance));
   return (
-    <>
-      <PlayButton
-        utterance={utterance}
-        size={isSecondary || isShortScreen ? 'medium' : 'large'}
-      />
-      <FamilyVoiceCredit utterance={utterance} />
-    </>
+    <PlayButton
+      utterance={utterance}
+      size={isSecondary || isShortScreen ? 'medium' : 'large'}
+    />
   );
 }
 
 /** Hidden from screen readers, whose users have the buttons below the card. */
 function GestureHint() {
+  const isLargeText = useIsLargeText();
   return (
     <View aria-hidden style={styles.hint}>
-      <Icon name="sync" size={14} color="textMuted" />
+      {!isLargeText && <Icon name="sync" size={14} color="textMuted" />}
       <AppText variant="caption" centered style={styles.hintText}>
         Tap to flip · swipe for the next
       </AppText>
