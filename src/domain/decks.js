@@ -21,7 +21,8 @@ import {selectWordForm} from './wordForms';
 
 /**
  * Returns every deck, empty ones included. A word is learned once it has
- * review items.
+ * review items. `all` starts on the latest lesson, since a large deck is rarely
+ * finished.
  *
  * @param {import('./course').Course} course
  * @param {import('./types').LearnerRecord} record
@@ -35,7 +36,7 @@ export function listDecks(course, record) {
   const [lesson] = listDoneLessons(course, record.lessonProgress);
   const missedWords = listMissedWords(course, record.reviewItems);
   return [
-    createDeck('all', learnedWords),
+    createDeck('all', sortByLessonDescending(course, learnedWords)),
     createDeck('latest', lesson ? getLessonWords(course, lesson) : [], {
       lesson,
     }),
@@ -81,6 +82,13 @@ function createUnitDeck(unit, learnedWords) {
     unit.lessonIds.includes(word.lessonId),
   );
   return createDeck('unit', words, {id: `unit:${unit.id}`, unit});
+}
+
+function sortByLessonDescending(course, words) {
+  const getLessonOrder = word => course.lessonsById.get(word.lessonId).order;
+  return [...words].sort(
+    (first, second) => getLessonOrder(second) - getLessonOrder(first),
+  );
 }
 
 /** Returns the words of `course` that are in `wordIds`, in course order. */

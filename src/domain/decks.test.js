@@ -21,10 +21,10 @@ function getCardPerson(wordId, recordOptions, roundIndex) {
   return card.form.person;
 }
 
-test('the all deck holds each learned word once, in course order', () => {
+test('the all deck holds each learned word once, the latest lesson first', () => {
   expect(listDeckWordIds('all', {doneLessonCount: 2})).toEqual([
-    ...firstLesson.wordIds,
     ...secondLesson.wordIds,
+    ...firstLesson.wordIds,
   ]);
 });
 
