@@ -24,7 +24,7 @@ import TotalsRow from './TotalsRow';
 export default function ProgressScreen({navigation}) {
   const course = useAppStore(state => state.course);
   const items = useActiveItems();
-  const {nowMs} = useDueItems();
+  const {dueItems, nowMs} = useDueItems();
   const currentDate = getLocalDate(nowMs);
   const missedWords = useMemo(
     () => listMissedWords(course, items),
@@ -85,7 +85,11 @@ export default function ProgressScreen({navigation}) {
         A word is known once its reviews are {KNOWN_INTERVAL_DAYS} days apart.
       </AppText>
       <SectionLabel style={styles.sectionLabel}>Next 7 days</SectionLabel>
-      <ReviewForecast items={items} nowMs={nowMs} />
+      <ReviewForecast
+        items={items}
+        dueNowCount={dueItems.length}
+        nowMs={nowMs}
+      />
       <SectionLabel style={styles.sectionLabel}>Activity</SectionLabel>
       <ActivityCalendar currentDate={currentDate} />
       <SectionLabel style={styles.sectionLabel}>Most missed</SectionLabel>

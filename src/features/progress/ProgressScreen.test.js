@@ -69,6 +69,17 @@ test('the forecast names each day and its count', async () => {
   expect(getChart('Friday: 1 review')).toBeOnTheScreen();
 });
 
+test('the forecast separates what is due now from the rest of today', async () => {
+  await openProgress({
+    reviewItems: createTeaItems(
+      {dueAt: formatDatetime(START_MS)},
+      {dueAt: formatDatetime(START_MS + 30 * MINUTE_MS)},
+    ),
+  });
+
+  expect(screen.getByText('1 due now, 1 later today')).toBeOnTheScreen();
+});
+
 test('the forecast says when nothing is due for a week', async () => {
   const dueAt = formatDatetime(START_MS + 30 * DAY_MS);
 
@@ -141,12 +152,12 @@ describe('the most missed words', () => {
 
 test('the review total includes log segments without reading them', async () => {
   const {adapters} = await renderApp({
-    record: {doneLessonCount: 1, logSegments: [{name: 'old', logCount: 500}]},
+    record: {doneLessonCount: 1, logSegments: [{name: 'old', logCount: 1500}]},
   });
   const readText = jest.spyOn(adapters.fileSystem, 'readText');
 
   await pressControl(/See your progress/);
 
-  expect(screen.getByText('500')).toBeOnTheScreen();
+  expect(screen.getByText('1,500')).toBeOnTheScreen();
   expect(readText).not.toHaveBeenCalled();
 });

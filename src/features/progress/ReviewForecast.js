@@ -12,19 +12,30 @@ const MINIMUM_BAR_HEIGHT = 4;
 
 /**
  * A bar chart of the reviews that fall due on each of the next 7 days.
- * @param {{items: import('../../domain/types').ReviewItem[], nowMs: number}} props
+ * @param {object} props
+ * @param {import('../../domain/types').ReviewItem[]} props.items
+ * @param {number} props.dueNowCount The count that Home shows.
+ * @param {number} props.nowMs
  */
-export default function ReviewForecast({items, nowMs}) {
+export default function ReviewForecast({items, dueNowCount, nowMs}) {
   const days = forecastReviews(items, nowMs);
   const counts = days.map(day => day.dueItemCount);
   const totalCount = counts.reduce((total, count) => total + count);
+  const dueLaterTodayCount = counts[0] - dueNowCount;
   return (
     <Card style={styles.card}>
-      <AppText variant="subheading">
-        {totalCount > 0
-          ? `${formatCount(totalCount, 'review')} coming up`
-          : 'Nothing due this week'}
-      </AppText>
+      <View accessible>
+        <AppText variant="subheading">
+          {totalCount > 0
+            ? `${formatCount(totalCount, 'review')} coming up`
+            : 'Nothing due this week'}
+        </AppText>
+        {dueLaterTodayCount > 0 && (
+          <AppText variant="caption">
+            {dueNowCount} due now, {dueLaterTodayCount} later today
+          </AppText>
+        )}
+      </View>
       <View style={styles.chart}>
         {days.map((day, index) => (
           <ForecastBar

@@ -16,7 +16,7 @@ export default function TotalsRow({wordCount, currentDate}) {
         label="day streak"
       />
       <StatTile
-        value={reviewCount}
+        value={reviewCount.toLocaleString('en-GB')}
         label={reviewCount === 1 ? 'review' : 'reviews'}
       />
     </ButtonRow>
