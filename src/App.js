@@ -1,7 +1,7 @@
 import {useFonts} from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import {StatusBar} from 'expo-status-bar';
-import {useEffect, useState} from 'react';
+import {useEffect} from 'react';
 import {StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {
@@ -26,12 +26,11 @@ import {createAppStore} from './store/createAppStore';
  */
 export function createApp(adapters) {
   SplashScreen.preventAutoHideAsync();
+  // Android can mount the root again in a running process. One store for the
+  // process keeps a pending write of the first mount from racing the second.
+  const context = {adapters, store: createAppStore(adapters)};
 
   return function App() {
-    const [context] = useState(() => ({
-      adapters,
-      store: createAppStore(adapters),
-    }));
     return (
       <AppContext value={context}>
         <GestureHandlerRootView style={styles.root}>
@@ -64,9 +63,12 @@ function AppContent() {
   const isLoading = launchStatus === 'loading' || !(hasFonts || fontError);
 
   useEffect(() => {
-    launch();
-    return subscribeToDevice();
-  }, [launch, subscribeToDevice]);
+    if (launchStatus === 'loading') {
+      launch();
+    }
+  }, [launch, launchStatus]);
+
+  useEffect(() => subscribeToDevice(), [subscribeToDevice]);
 
   useEffect(() => {
     if (!isLoading) {

@@ -75,7 +75,7 @@ export function createLifecycleSlice({set, get, adapters, services}) {
       const unsubscribeFromLifecycle = adapters.lifecycle.subscribe(
         handleForegroundChange,
       );
-      setManifestSocket(true);
+      handleForegroundChange(true);
       return () => {
         unsubscribeFromNetwork();
         unsubscribeFromLifecycle();

@@ -41,6 +41,12 @@ test('the due count updates when the app returns to the foreground', async () =>
   expect(screen.getByText('12 due')).toBeOnTheScreen();
 });
 
+test('a backlog of reviews advises catching up first', async () => {
+  await renderApp({record: {doneLessonCount: 4}, nowMs: START_MS + DAY_MS});
+
+  expect(screen.getByText(/^Catch up first/)).toBeOnTheScreen();
+});
+
 test('the streak still shows on the day after the last session', async () => {
   await renderApp({
     record: {settings: FIVE_DAY_STREAK},

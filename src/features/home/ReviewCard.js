@@ -10,7 +10,13 @@ import IconTile from '../../components/IconTile';
 import {spacing} from '../../config/theme';
 import {useDueItems} from '../../store/useDueItems';
 
+/** More than two reviews' worth, which a new lesson would only add to. */
+const BACKLOG_ITEM_COUNT = 40;
+
 function describeReviews({dueItems, nextDueMs, nowMs}) {
+  if (dueItems.length > BACKLOG_ITEM_COUNT) {
+    return 'Catch up first, a few minutes at a time';
+  }
   if (dueItems.length > 0) {
     const recognitionCount = dueItems.filter(
       item => item.skill === 'recognize',
