@@ -4,11 +4,12 @@ import {findEarliestDueMs, listDueItems} from '../domain/reviewQueue';
 import {formatDatetime} from '../domain/time';
 import {useAppStore} from './AppContext';
 import useCurrentTime, {useRenderAt} from './useCurrentTime';
+import useFocusedStore from './useFocusedStore';
 
 /** Returns the review items whose word is in the course. */
 export function useActiveItems() {
   const course = useAppStore(state => state.course);
-  const reviewItems = useAppStore(state => state.record.reviewItems);
+  const reviewItems = useFocusedStore(state => state.record.reviewItems);
   return useMemo(
     () => (course ? listActiveItems(course, reviewItems) : []),
     [course, reviewItems],

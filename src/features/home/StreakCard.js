@@ -12,11 +12,12 @@ import {getCurrentStreak} from '../../domain/streak';
 import {getLocalDate, listWeekDates} from '../../domain/time';
 import {useAppStore} from '../../store/AppContext';
 import useCurrentTime from '../../store/useCurrentTime';
+import useFocusedStore from '../../store/useFocusedStore';
 
 export default function StreakCard() {
   const navigation = useNavigation();
   const settings = useAppStore(state => state.record.settings);
-  const dailyActivity = useAppStore(state => state.record.dailyActivity);
+  const dailyActivity = useFocusedStore(state => state.record.dailyActivity);
   const currentDate = getLocalDate(useCurrentTime());
   const streakDays = getCurrentStreak(settings, currentDate);
   const {reviewCount} = getDayActivity(dailyActivity, currentDate);
