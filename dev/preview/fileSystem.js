@@ -3,17 +3,20 @@ import {openFileStore} from './fileStore';
 /** Loads a `fileSystem` adapter whose files survive a reload, as blob URLs. */
 export async function loadBrowserFileSystem() {
   const store = await openFileStore();
-  /** @type {Map<string, {blob: Blob, uri: string}>} Serves the synchronous methods. */
+  /** @type {Map<string, {blob: Blob, uri?: string}>} Serves the synchronous methods. */
   const files = new Map();
 
   function forgetFile(path) {
-    URL.revokeObjectURL(files.get(path)?.uri);
+    const uri = files.get(path)?.uri;
+    if (uri) {
+      URL.revokeObjectURL(uri);
+    }
     files.delete(path);
   }
 
   function cacheFile(path, blob) {
     forgetFile(path);
-    files.set(path, {blob, uri: URL.createObjectURL(blob)});
+    files.set(path, {blob});
   }
 
   async function writeFile(path, content) {
@@ -38,8 +41,15 @@ export async function loadBrowserFileSystem() {
   }
 
   return {
-    // An absent file gets a URI that fails to load, as on a phone.
-    getUri: path => files.get(path)?.uri ?? `blob:${location.origin}/${path}`,
+    getUri(path) {
+      const file = files.get(path);
+      if (!file) {
+        // An absent file gets a URI that fails to load, as on a phone.
+        return `blob:${location.origin}/${path}`;
+      }
+      file.uri ??= URL.createObjectURL(file.blob);
+      return file.uri;
+    },
     getSize: path => files.get(path)?.blob.size ?? null,
     listFileNames: directoryPath =>
       listDescendantPaths(directoryPath)
