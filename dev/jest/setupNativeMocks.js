@@ -1,4 +1,5 @@
 import 'react-native-gesture-handler/jestSetup';
+import {Dimensions} from 'react-native';
 import {setUpTests} from 'react-native-reanimated';
 
 jest.mock('react-native-worklets', () =>
@@ -13,3 +14,7 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 );
 
 setUpTests();
+
+// The preset's window has 200% text, which selects the large-text layouts.
+const PHONE_METRICS = {width: 390, height: 844, scale: 3, fontScale: 1};
+Dimensions.set({window: PHONE_METRICS, screen: PHONE_METRICS});

@@ -6,8 +6,9 @@ import {
   pressControl,
   renderApp,
 } from '../../../dev/testing/renderApp';
+import {joinClitics} from '../../components/romanizedLayout';
 
-const FIRST_REPLY = 'ṣabāḥ in-nūr!';
+const FIRST_REPLY = joinClitics('ṣabāḥ in-nūr!');
 
 async function openUnit({settings} = {}) {
   const device = await renderApp({record: {doneLessonCount: 2, settings}});

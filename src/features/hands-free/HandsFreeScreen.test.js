@@ -13,6 +13,7 @@ import {
 } from '../../../dev/testing/renderApp';
 import {computeRepeatDurationMs, GAP_DURATION_MS} from '../../domain/handsFree';
 import {MINUTE_MS} from '../../domain/time';
+import {joinClitics} from '../../components/romanizedLayout';
 
 /** From Home, starts Lesson 1's deck. Each clip plays until the test ends it. */
 async function startDeck(device) {
@@ -192,7 +193,7 @@ describe('an automatic pause', () => {
     await startPlayerWithFailure();
 
     expect(screen.getByText('Couldn’t play')).toBeOnTheScreen();
-    expect(screen.getByText('ṣabāḥ il-khēr')).toBeOnTheScreen();
+    expect(screen.getByText(joinClitics('ṣabāḥ il-khēr'))).toBeOnTheScreen();
   });
 
   test.each([

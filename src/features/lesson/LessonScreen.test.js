@@ -6,6 +6,7 @@ import {
   pressControls,
   publishWithoutWord,
 } from '../../../dev/testing/sessionSteps';
+import {joinClitics} from '../../components/romanizedLayout';
 
 const skipToCheck = () => pressControls('Say it', 'Can’t speak now');
 
@@ -76,7 +77,7 @@ test('a lesson resumes at the same word after a relaunch', async () => {
   await relaunchApp(device);
   await pressControl('Continue lesson');
 
-  expect(screen.getByText('ṣabāḥ il-khēr')).toBeOnTheScreen();
+  expect(screen.getByText(joinClitics('ṣabāḥ il-khēr'))).toBeOnTheScreen();
 });
 
 test('completion creates ungraded items and no log', async () => {
