@@ -236,7 +236,7 @@ describe('role-play', () => {
 
     const index = await adapters.fileSystem.readText('recordings/index.json');
     expect(JSON.parse(index).recordings).toMatchObject([
-      {wordId: null, voiceName: null, romanized: FIRST_REPLY},
+      {wordId: null, voiceName: null, romanized: 'ṣabāḥ in-nūr!'},
     ]);
   });
 
