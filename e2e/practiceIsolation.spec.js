@@ -36,7 +36,7 @@ const PRACTICE_STEPS = {
   },
 };
 
-for (const [featureName, practise] of Object.entries(PRACTICE_STEPS)) {
+for (const [featureName, runPracticeSteps] of Object.entries(PRACTICE_STEPS)) {
   test(`${featureName} changes no dueAt, streak or lesson status`, async ({
     app,
     backend,
@@ -45,7 +45,7 @@ for (const [featureName, practise] of Object.entries(PRACTICE_STEPS)) {
     await app.open({progress: {doneLessonCount: 5}});
     const expectedRecord = await app.readRecord();
 
-    await practise(page, await backend.readManifest());
+    await runPracticeSteps(page, await backend.readManifest());
 
     expect(await app.readRecord()).toEqual(expectedRecord);
   });

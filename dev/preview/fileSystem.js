@@ -6,7 +6,7 @@ export async function loadBrowserFileSystem() {
   /** @type {Map<string, {blob: Blob, uri?: string}>} Serves the synchronous methods. */
   const files = new Map();
 
-  function forgetFile(path) {
+  function evictFile(path) {
     const uri = files.get(path)?.uri;
     if (uri) {
       URL.revokeObjectURL(uri);
@@ -15,7 +15,7 @@ export async function loadBrowserFileSystem() {
   }
 
   function cacheFile(path, blob) {
-    forgetFile(path);
+    evictFile(path);
     files.set(path, {blob});
   }
 
@@ -27,7 +27,7 @@ export async function loadBrowserFileSystem() {
 
   async function removeFile(path) {
     await store.deleteFile(path);
-    forgetFile(path);
+    evictFile(path);
   }
 
   function listDescendantPaths(directoryPath) {

@@ -2,7 +2,7 @@ import {manifestSchema} from './manifestSchema';
 
 /** @typedef {{manifest: import('../domain/types').Manifest, etag: string | null}} ManifestEntry */
 
-export const MANIFEST_KEY = 'bolbol.manifest';
+const MANIFEST_KEY = 'bolbol.manifest';
 
 export function createManifestCache({storage}) {
   /** @returns {Promise<ManifestEntry | null>} */
