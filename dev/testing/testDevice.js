@@ -2,6 +2,7 @@ import {RECORD_KEY} from '../../src/services/recordRepository';
 import {createAppStore} from '../../src/store/createAppStore';
 import {createFakeApi, createFakeManifest} from '../fakeApi';
 import {createFakeAdapters, createFakeStorage} from '../fakes';
+import {parseStoredRecord} from './parseStoredRecord';
 import {createRecord, START_MS} from './recordBuilders';
 
 /**
@@ -35,8 +36,7 @@ export function createTestDevice({
     api,
     manifest,
     /** Returns the stored record, or null. */
-    readRecord: () =>
-      JSON.parse(adapters.storage.getItems()[RECORD_KEY] ?? null),
+    readRecord: () => parseStoredRecord(adapters.storage.getItems()),
     setOffline(isOffline) {
       api.setOffline(isOffline);
       adapters.network.setState({isConnected: !isOffline});

@@ -1,6 +1,7 @@
 import {expect} from '@playwright/test';
+import {parseStoredRecord} from '../../dev/testing/parseStoredRecord';
 import {START_MS, createRecord} from '../../dev/testing/recordBuilders';
-import {RECORD_KEY} from '../../src/services/recordRepository';
+import {JOURNAL_KEY, RECORD_KEY} from '../../src/services/recordRepository';
 
 /** Runs in the page. The player's element is outside the document, so this wraps `play`. */
 function trackPlayedUris() {
@@ -61,6 +62,7 @@ export function createAppDriver({page, previewUrl, defaultBackend, fontScale}) {
       ([key, value]) => localStorage.setItem(key, value),
       [RECORD_KEY, text],
     );
+    await page.evaluate(key => localStorage.removeItem(key), JOURNAL_KEY);
   }
 
   /** Fetches from Node, which the browser's offline mode does not affect. */
@@ -136,9 +138,7 @@ export function createAppDriver({page, previewUrl, defaultBackend, fontScale}) {
 
     /** Returns the stored record, or null. Poll it after an action that saves. */
     async readRecord() {
-      return JSON.parse(
-        await page.evaluate(key => localStorage.getItem(key), RECORD_KEY),
-      );
+      return parseStoredRecord(await page.evaluate(() => ({...localStorage})));
     },
 
     /** Returns the files that have played to their end since the launch. */

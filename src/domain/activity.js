@@ -10,8 +10,7 @@ export function getDayActivity(dailyActivity, date) {
  * @param {'reviewCount' | 'sessionCount'} counterName
  * @param {number} increment Negative for an undo.
  */
-export function addActivity(dailyActivity, timeMs, counterName, increment) {
-  const date = getLocalDate(timeMs);
+export function addActivity(dailyActivity, date, counterName, increment) {
   const activity = getDayActivity(dailyActivity, date);
   const count = Math.max(activity[counterName] + increment, 0);
   return {...dailyActivity, [date]: {...activity, [counterName]: count}};
@@ -19,11 +18,12 @@ export function addActivity(dailyActivity, timeMs, counterName, increment) {
 
 /** Counts a completed lesson or review for the streak and the calendar. */
 export function recordSession(record, nowMs) {
+  const date = getLocalDate(nowMs);
   return changeProgress(record, {
     settings: {
       ...record.settings,
-      ...advanceStreak(record.settings, getLocalDate(nowMs)),
+      ...advanceStreak(record.settings, date),
     },
-    dailyActivity: addActivity(record.dailyActivity, nowMs, 'sessionCount', 1),
+    dailyActivity: addActivity(record.dailyActivity, date, 'sessionCount', 1),
   });
 }

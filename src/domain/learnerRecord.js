@@ -1,11 +1,12 @@
 /** @typedef {import('./types').LearnerRecord} LearnerRecord */
 
-export const SCHEMA_VERSION = 1;
+export const RECORD_SCHEMA_VERSION = 2;
 
 /** @returns {LearnerRecord} */
 export function createEmptyRecord() {
   return {
-    schemaVersion: SCHEMA_VERSION,
+    schemaVersion: RECORD_SCHEMA_VERSION,
+    journalId: null,
     lessonProgress: [],
     reviewItems: [],
     settings: {

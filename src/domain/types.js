@@ -80,10 +80,20 @@
  */
 
 /**
- * Everything that one storage write commits.
+ * The result of one grade. Applying it depends on no formula and no time zone.
+ *
+ * @typedef {object} GradeEntry
+ * @property {ReviewLog} log
+ * @property {ReviewItem} item The item after the grade.
+ * @property {string} date The local date of the grade.
+ */
+
+/**
+ * The learner's whole state, except recordings and archived logs.
  *
  * @typedef {object} LearnerRecord
  * @property {number} schemaVersion
+ * @property {string | null} journalId Names the journal that extends the stored record.
  * @property {LessonProgress[]} lessonProgress
  * @property {ReviewItem[]} reviewItems
  * @property {Settings} settings
@@ -93,7 +103,7 @@
  * @property {ReviewLog[]} recentLogs Oldest first.
  * @property {{name: string, logCount: number}[]} logSegments Older logs, oldest first.
  * @property {LessonCheckpoint[]} lessonCheckpoints
- * @property {number} changeCount Rises with each change of progress.
+ * @property {number} changeCount Increments with each change of progress.
  * @property {{uid: string, email: string} | null} account
  * @property {BackupLink | null} backupLink
  */

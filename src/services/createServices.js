@@ -1,5 +1,6 @@
 import {createApiClient} from './apiClient';
 import {createAudioCache} from './audioCache';
+import {createLogArchive} from './logArchive';
 import {createManifestCache} from './manifestCache';
 import {createRecordingLibrary} from './recordingLibrary';
 import {createRecordRepository} from './recordRepository';
@@ -9,8 +10,9 @@ export function createServices({storage, fileSystem, transport}) {
   return {
     apiClient,
     audioCache: createAudioCache({fileSystem, apiClient}),
+    logArchive: createLogArchive({fileSystem}),
     manifestCache: createManifestCache({storage}),
     recordingLibrary: createRecordingLibrary({fileSystem}),
-    recordRepository: createRecordRepository({storage, fileSystem}),
+    recordRepository: createRecordRepository({storage}),
   };
 }

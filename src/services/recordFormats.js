@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {SCHEMA_VERSION} from '../domain/learnerRecord';
+import {RECORD_SCHEMA_VERSION} from '../domain/learnerRecord';
 import {GRADES, SKILLS} from '../domain/scheduler';
 
 // Millisecond precision is fixed because datetimes are compared as strings.
@@ -57,35 +57,51 @@ const progressFields = {
 
 export const PROGRESS_FIELD_NAMES = Object.keys(progressFields);
 
-function defineFormat(name, version, fields) {
+/** @returns {import('./storedFormat').StoredFormat} */
+function defineFormat(name, version, fields, migrations = {}) {
   const schema = z.object({schemaVersion: z.literal(version), ...fields});
-  return {name, version, schema};
+  return {name, version, schema, migrations};
 }
 
-export const RECORD_FORMAT = defineFormat('record', SCHEMA_VERSION, {
-  ...progressFields,
-  recentLogs: z.array(reviewLog),
-  logSegments: z.array(z.object({name: id, logCount: count})),
-  lessonCheckpoints: z.array(
-    z.object({
-      lessonId: id,
-      wordId: id.nullable(),
-      missedChecks: z.array(z.object({wordId: id, skill: z.enum(SKILLS)})),
-    }),
+export const RECORD_FORMAT = defineFormat(
+  'record',
+  RECORD_SCHEMA_VERSION,
+  {
+    journalId: id.nullable(),
+    ...progressFields,
+    recentLogs: z.array(reviewLog),
+    logSegments: z.array(z.object({name: id, logCount: count})),
+    lessonCheckpoints: z.array(
+      z.object({
+        lessonId: id,
+        wordId: id.nullable(),
+        missedChecks: z.array(z.object({wordId: id, skill: z.enum(SKILLS)})),
+      }),
+    ),
+    changeCount: count,
+    account: z.object({uid: id, email: z.string()}).nullable(),
+    backupLink: z
+      .object({
+        uid: id,
+        revision: id,
+        lastBackupAt: z.string(),
+        changeCount: count,
+      })
+      .nullable(),
+  },
+  {
+    1: record => ({...record, journalId: null}),
+  },
+);
+
+export const JOURNAL_FORMAT = defineFormat('journal', 1, {
+  journalId: id.nullable(),
+  entries: z.array(
+    z.object({log: reviewLog, item: reviewItem, date: z.iso.date()}),
   ),
-  changeCount: count,
-  account: z.object({uid: id, email: z.string()}).nullable(),
-  backupLink: z
-    .object({
-      uid: id,
-      revision: id,
-      lastBackupAt: z.string(),
-      changeCount: count,
-    })
-    .nullable(),
 });
 
-export const SNAPSHOT_FORMAT = defineFormat('snapshot', SCHEMA_VERSION, {
+export const SNAPSHOT_FORMAT = defineFormat('snapshot', 1, {
   ...progressFields,
   reviewLogs: z.array(reviewLog),
 });

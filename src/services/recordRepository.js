@@ -1,105 +1,81 @@
 import {nanoid} from 'nanoid/non-secure';
-import {LOG_SEGMENT_FORMAT, RECORD_FORMAT} from './recordFormats';
+import {applyGradeEntry} from '../domain/reviewProgress';
+import {JOURNAL_FORMAT, RECORD_FORMAT} from './recordFormats';
 import {parseStoredValue} from './storedFormat';
-import {stringifyRecord} from './stringifyRecord';
-
-/** @typedef {import('../domain/types').LearnerRecord} LearnerRecord */
-
-export const RECORD_KEY = 'bolbol.record';
-export const SEGMENT_LOG_COUNT = 500;
-
-const SEGMENT_DIRECTORY = 'logs';
 
 /**
- * Stores the learner's record as one storage value, so that each change is
- * atomic. Older logs move to immutable segment files, which keeps that value
- * under Android's 2 MB limit.
+ * @typedef {import('../domain/types').GradeEntry} GradeEntry
+ * @typedef {import('../domain/types').LearnerRecord} LearnerRecord
  */
-export function createRecordRepository({storage, fileSystem}) {
-  const getSegmentPath = name => `${SEGMENT_DIRECTORY}/${name}`;
+
+export const RECORD_KEY = 'bolbol.record';
+export const JOURNAL_KEY = 'bolbol.journal';
+export const MAX_JOURNAL_ENTRY_COUNT = 50;
+
+/** @returns {GradeEntry[]} None when `journal` is null or extends another record. */
+export function listJournalEntries(record, journal) {
+  return journal?.journalId === record.journalId ? journal.entries : [];
+}
+
+/**
+ * Stores the learner's record, each change with one atomic write. A grade is
+ * appended to a small journal, because the learner waits for its write. Any
+ * other change rewrites the record under a new `journalId`, which obsoletes the
+ * stored journal. Calls must not overlap.
+ */
+export function createRecordRepository({storage}) {
+  /** @type {GradeEntry[]} The grades that the stored record lacks. */
+  let journalEntries = [];
+
+  async function readValue(key, format) {
+    const text = await storage.getItem(key);
+    return text === null ? null : parseStoredValue(format, JSON.parse(text));
+  }
 
   /** @returns {Promise<LearnerRecord | null>} Null on a fresh install. */
   async function loadRecord() {
-    const text = await storage.getItem(RECORD_KEY);
-    return text === null
-      ? null
-      : parseStoredValue(RECORD_FORMAT, JSON.parse(text));
+    const record = await readValue(RECORD_KEY, RECORD_FORMAT);
+    if (record === null) {
+      return null;
+    }
+    const journal = await readValue(JOURNAL_KEY, JOURNAL_FORMAT);
+    journalEntries = listJournalEntries(record, journal);
+    return journalEntries.reduce(applyGradeEntry, record);
   }
 
-  /**
-   * Writes full segments, then the record that names them.
-   *
-   * @returns {Promise<LearnerRecord>} The record as stored.
-   */
+  /** @returns {Promise<LearnerRecord>} The record as stored. */
   async function saveRecord(record) {
-    const storedRecord = await archiveOlderLogs(record);
-    await storage.setItem(RECORD_KEY, stringifyRecord(storedRecord));
+    const storedRecord = {...record, journalId: nanoid()};
+    await storage.setItem(RECORD_KEY, JSON.stringify(storedRecord));
+    journalEntries = [];
     return storedRecord;
   }
 
-  /** Always leaves the newest log in the record, where an undo can reach it. */
-  async function archiveOlderLogs(record) {
-    const logSegments = [...record.logSegments];
-    let startIndex = 0;
-    while (record.recentLogs.length - startIndex > SEGMENT_LOG_COUNT) {
-      const endIndex = startIndex + SEGMENT_LOG_COUNT;
-      logSegments.push(
-        await writeSegment(record.recentLogs.slice(startIndex, endIndex)),
-      );
-      startIndex = endIndex;
+  /**
+   * @param {LearnerRecord} record As last loaded or stored.
+   * @param {GradeEntry} entry
+   * @returns {Promise<LearnerRecord>} The record with the grade.
+   */
+  async function saveGrade(record, entry) {
+    const gradedRecord = applyGradeEntry(record, entry);
+    if (journalEntries.length >= MAX_JOURNAL_ENTRY_COUNT) {
+      return saveRecord(gradedRecord);
     }
-    return {
-      ...record,
-      logSegments,
-      recentLogs: record.recentLogs.slice(startIndex),
+    const journal = {
+      schemaVersion: JOURNAL_FORMAT.version,
+      journalId: record.journalId,
+      entries: [...journalEntries, entry],
     };
-  }
-
-  async function writeSegment(reviewLogs) {
-    const name = `${nanoid()}.json`;
-    const segment = {schemaVersion: LOG_SEGMENT_FORMAT.version, reviewLogs};
-    await fileSystem.writeText(getSegmentPath(name), JSON.stringify(segment));
-    return {name, logCount: reviewLogs.length};
-  }
-
-  async function readSegment(name) {
-    const text = await fileSystem.readText(getSegmentPath(name));
-    return parseStoredValue(LOG_SEGMENT_FORMAT, JSON.parse(text)).reviewLogs;
-  }
-
-  /** Returns every log, oldest first. It rejects when a segment is unreadable. */
-  async function readAllLogs(record) {
-    const archivedLogs = [];
-    for (const {name} of record.logSegments) {
-      archivedLogs.push(...(await readSegment(name)));
-    }
-    return [...archivedLogs, ...record.recentLogs];
-  }
-
-  async function listUnreadableSegmentNames(record) {
-    const unreadableNames = [];
-    for (const {name} of record.logSegments) {
-      await readSegment(name).catch(() => unreadableNames.push(name));
-    }
-    return unreadableNames;
-  }
-
-  /** Removes the segment files that are not in `logSegments`. */
-  async function removeOtherSegments(logSegments) {
-    const referencedNames = new Set(logSegments.map(segment => segment.name));
-    for (const name of fileSystem.listFileNames(SEGMENT_DIRECTORY)) {
-      if (!referencedNames.has(name)) {
-        await fileSystem.removeFile(getSegmentPath(name));
-      }
-    }
+    await storage.setItem(JOURNAL_KEY, JSON.stringify(journal));
+    journalEntries = journal.entries;
+    return gradedRecord;
   }
 
   return {
     loadRecord,
     saveRecord,
-    readAllLogs,
-    listUnreadableSegmentNames,
-    removeOtherSegments,
+    saveGrade,
     removeRecord: () => storage.removeItem(RECORD_KEY),
+    removeJournal: () => storage.removeItem(JOURNAL_KEY),
   };
 }

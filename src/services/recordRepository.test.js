@@ -1,70 +1,97 @@
-import {createFakeFileSystem, createFakeStorage} from '../../dev/fakes';
-import {createReviewLogs} from '../../dev/testing/recordBuilders';
+import {createFakeStorage} from '../../dev/fakes';
+import {
+  createReviewItem,
+  createReviewLogs,
+} from '../../dev/testing/recordBuilders';
 import {createEmptyRecord} from '../domain/learnerRecord';
-import {createRecordRepository, SEGMENT_LOG_COUNT} from './recordRepository';
+import {createGradeEntry} from '../domain/reviewProgress';
+import {
+  createRecordRepository,
+  JOURNAL_KEY,
+  MAX_JOURNAL_ENTRY_COUNT,
+  RECORD_KEY,
+} from './recordRepository';
 
-function createRepository() {
-  const fileSystem = createFakeFileSystem();
+async function createStoredRecord() {
   const storage = createFakeStorage();
-  return {
-    fileSystem,
-    repository: createRecordRepository({storage, fileSystem}),
-  };
+  const repository = createRecordRepository({storage});
+  const record = await repository.saveRecord({
+    ...createEmptyRecord(),
+    reviewItems: [createReviewItem()],
+  });
+  return {storage, repository, record};
 }
 
-function createRecordWithLogs(logCount) {
-  return {...createEmptyRecord(), recentLogs: createReviewLogs(logCount)};
+/** Grades the record's first item `gradeCount` times, and returns the last record. */
+async function saveGrades(repository, initialRecord, gradeCount) {
+  let record = initialRecord;
+  for (const log of createReviewLogs(gradeCount, record.reviewItems[0].id)) {
+    const entry = createGradeEntry(record.reviewItems[0], log);
+    record = await repository.saveGrade(record, entry);
+  }
+  return record;
 }
 
-test('readAllLogs returns archived and recent logs in their original order', async () => {
-  const {repository} = createRepository();
-  const record = createRecordWithLogs(2 * SEGMENT_LOG_COUNT + 7);
+const reloadRecord = storage => createRecordRepository({storage}).loadRecord();
 
-  await repository.saveRecord(record);
+test('saveGrade does not rewrite the record', async () => {
+  const {storage, repository, record} = await createStoredRecord();
+  const recordText = storage.getItems()[RECORD_KEY];
 
-  expect(await repository.readAllLogs(await repository.loadRecord())).toEqual(
-    record.recentLogs,
+  await saveGrades(repository, record, 2);
+
+  expect(storage.getItems()[RECORD_KEY]).toBe(recordText);
+});
+
+test('loadRecord applies the grades of the journal', async () => {
+  const {storage, repository, record} = await createStoredRecord();
+
+  const gradedRecord = await saveGrades(repository, record, 3);
+
+  expect(await reloadRecord(storage)).toEqual(gradedRecord);
+});
+
+test('loadRecord ignores the journal of an earlier record', async () => {
+  const {storage, repository, record} = await createStoredRecord();
+  await repository.saveRecord(await saveGrades(repository, record, 3));
+
+  expect((await reloadRecord(storage)).recentLogs).toHaveLength(3);
+});
+
+test('saveGrade after loadRecord keeps the earlier grades of the journal', async () => {
+  const {storage, repository, record} = await createStoredRecord();
+  await saveGrades(repository, record, 2);
+  const nextRepository = createRecordRepository({storage});
+
+  await saveGrades(nextRepository, await nextRepository.loadRecord(), 1);
+
+  expect((await reloadRecord(storage)).recentLogs).toHaveLength(3);
+});
+
+test('saveGrade moves a full journal into the record', async () => {
+  const {storage, repository, record} = await createStoredRecord();
+
+  await saveGrades(repository, record, MAX_JOURNAL_ENTRY_COUNT + 1);
+
+  expect(JSON.parse(storage.getItems()[RECORD_KEY]).recentLogs).toHaveLength(
+    MAX_JOURNAL_ENTRY_COUNT + 1,
   );
 });
 
-test('saveRecord leaves the newest log in the record', async () => {
-  const {repository} = createRepository();
-  const record = createRecordWithLogs(SEGMENT_LOG_COUNT + 1);
+test('a saveGrade that is repeated after a failure stores one grade', async () => {
+  const {storage, repository, record} = await createStoredRecord();
+  storage.setWriteError(new Error('disk is full'));
+  await saveGrades(repository, record, 1).catch(() => {});
+  storage.setWriteError(null);
 
-  const {recentLogs} = await repository.saveRecord(record);
+  await saveGrades(repository, record, 1);
 
-  expect(recentLogs).toEqual(record.recentLogs.slice(-1));
+  expect((await reloadRecord(storage)).recentLogs).toHaveLength(1);
 });
 
-test('saveRecord stores no record when a segment cannot be written', async () => {
-  const {repository, fileSystem} = createRepository();
-  fileSystem.setWriteError(new Error('disk is full'));
+test('loadRecord rejects when the journal is malformed', async () => {
+  const {storage} = await createStoredRecord();
+  await storage.setItem(JOURNAL_KEY, '{"schemaVersion":1}');
 
-  await expect(
-    repository.saveRecord(createRecordWithLogs(SEGMENT_LOG_COUNT + 1)),
-  ).rejects.toThrow('disk is full');
-
-  expect(await repository.loadRecord()).toBeNull();
-});
-
-test('loadRecord reads no segment', async () => {
-  const {repository, fileSystem} = createRepository();
-  await repository.saveRecord(createRecordWithLogs(SEGMENT_LOG_COUNT + 1));
-  const readText = jest.spyOn(fileSystem, 'readText');
-
-  await repository.loadRecord();
-
-  expect(readText).not.toHaveBeenCalled();
-});
-
-test('readAllLogs rejects when a segment is missing', async () => {
-  const {repository, fileSystem} = createRepository();
-  const record = await repository.saveRecord(
-    createRecordWithLogs(SEGMENT_LOG_COUNT + 1),
-  );
-  await fileSystem.removeDirectory('logs');
-
-  await expect(repository.readAllLogs(record)).rejects.toThrow(
-    'does not exist',
-  );
+  await expect(reloadRecord(storage)).rejects.toThrow('journal: journalId');
 });

@@ -9,21 +9,40 @@ export class StoredFormatError extends Error {
 }
 
 /**
- * Validates a versioned value. A migration from an older version belongs in
- * the format's schema.
+ * @typedef {object} StoredFormat
+ * @property {string} name
+ * @property {number} version
+ * @property {import('zod').ZodType} schema Of the current version.
+ * @property {Record<number, (value: object) => object>} migrations Each converts
+ *   a value of its key's version to the next version.
+ */
+
+function migrateValue(migrations, value) {
+  const version = value?.schemaVersion;
+  if (typeof version !== 'number' || !migrations[version]) {
+    return value;
+  }
+  return migrateValue(migrations, {
+    ...migrations[version](value),
+    schemaVersion: version + 1,
+  });
+}
+
+/**
+ * Migrates a versioned value to the current version, and validates it.
  *
- * @param {{name: string, version: number, schema: import('zod').ZodType}} format
+ * @param {StoredFormat} format
  * @param {unknown} value
  * @throws {StoredFormatError}
  */
-export function parseStoredValue({name, version, schema}, value) {
+export function parseStoredValue({name, version, schema, migrations}, value) {
   if (value?.schemaVersion > version) {
     throw new StoredFormatError(
       'newer_version',
       `${name}: schemaVersion is ${value.schemaVersion}, expected at most ${version}`,
     );
   }
-  const result = schema.safeParse(value);
+  const result = schema.safeParse(migrateValue(migrations, value));
   if (!result.success) {
     const [issue] = result.error.issues;
     throw new StoredFormatError(

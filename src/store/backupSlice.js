@@ -26,7 +26,7 @@ import {captureSession} from './captureSession';
  */
 export function createBackupSlice(context) {
   const {set, get, services} = context;
-  const {apiClient, recordRepository} = services;
+  const {apiClient, logArchive} = services;
   const serialize = pLimit(1);
 
   function runOperation(backupOperation, operate) {
@@ -49,11 +49,9 @@ export function createBackupSlice(context) {
   }
 
   async function readSnapshot(record) {
-    const reviewLogs = await recordRepository
-      .readAllLogs(record)
-      .catch(error => {
-        throw new BackupError('unreadable_logs', error.message);
-      });
+    const reviewLogs = await logArchive.readAllLogs(record).catch(error => {
+      throw new BackupError('unreadable_logs', error.message);
+    });
     return createSnapshot(record, reviewLogs);
   }
 
@@ -175,7 +173,7 @@ export function createBackupSlice(context) {
 
     /** Gives up the log segments that cannot be read, so that backups can resume. */
     async discardUnreadableLogs() {
-      const unreadableNames = await recordRepository.listUnreadableSegmentNames(
+      const unreadableNames = await logArchive.listUnreadableSegmentNames(
         get().record,
       );
       await get().updateRecord(record => ({

@@ -7,16 +7,13 @@ import {createTestDevice, launchStore} from '../../dev/testing/testDevice';
 import {getLessonWords} from '../domain/course';
 import {findNextLesson, listDoneLessons} from '../domain/lessonStatus';
 import {getReviewItemId, GRADES, SKILLS} from '../domain/scheduler';
-import {
-  createRecordRepository,
-  SEGMENT_LOG_COUNT,
-} from '../services/recordRepository';
+import {createLogArchive, SEGMENT_LOG_COUNT} from '../services/logArchive';
 import {SAVE_RETRY_DELAY_MS} from './recordSlice';
 
 const CREDENTIALS = {email: 'learner@example.com', password: 'long enough'};
 const PROPERTY_TIMEOUT_MS = 300_000;
 const SEEDED_ITEM_ID = 'seeded:recognize';
-// The second grade of a sequence moves these logs to a segment file.
+// After two grades, the next write of the record moves these logs to a segment file.
 const SEEDED_LOG_COUNT = SEGMENT_LOG_COUNT - 1;
 
 /**
@@ -114,9 +111,7 @@ async function runOperations(operations, fault) {
 
 async function verifyRelaunch({device, acceptableGrades}) {
   const {launchStatus, record, course} = (await launchStore(device))();
-  const logs = await createRecordRepository(device.adapters).readAllLogs(
-    record,
-  );
+  const logs = await createLogArchive(device.adapters).readAllLogs(record);
   const newLogs = logs.slice(SEEDED_LOG_COUNT);
   const countLogs = item =>
     newLogs.filter(log => log.reviewItemId === item.id).length;

@@ -6,11 +6,7 @@ import {
   recordLessonCompletion,
   setLessonCheckpoint,
 } from '../domain/lessonProgress';
-import {
-  recordGrade,
-  resetWordItems,
-  revertGrade,
-} from '../domain/reviewProgress';
+import {resetWordItems, revertGrade} from '../domain/reviewProgress';
 import {formatDatetime} from '../domain/time';
 
 /**
@@ -43,23 +39,15 @@ export function createLearningSlice({get}) {
       startSessionFollowUps();
     },
 
-    /** @returns {Promise<object>} A receipt that `undoGrade` accepts. */
-    async gradeItem(reviewItemId, grade, elapsedMs) {
-      const log = {
+    /** @returns {Promise<object | null>} A receipt that `undoGrade` accepts. */
+    gradeItem(reviewItemId, grade, elapsedMs) {
+      return get().storeGrade({
         id: nanoid(),
         reviewItemId,
         grade,
         reviewedAt: formatDatetime(Date.now()),
         elapsedMs: Math.round(elapsedMs),
-      };
-      let previousItem;
-      await get().updateRecord(record => {
-        previousItem = record.reviewItems.find(
-          item => item.id === reviewItemId,
-        );
-        return recordGrade(record, log);
       });
-      return {logId: log.id, previousItem};
     },
 
     undoGrade(gradeReceipt) {

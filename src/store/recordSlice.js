@@ -1,5 +1,6 @@
 import pLimit from 'p-limit';
 import {createEmptyRecord} from '../domain/learnerRecord';
+import {createGradeEntry} from '../domain/reviewProgress';
 import {logBackgroundError} from './logBackgroundError';
 
 export const SAVE_RETRY_DELAY_MS = 2000;
@@ -11,7 +12,7 @@ export const SAVE_RETRY_DELAY_MS = 2000;
  * @param {import('./createAppStore').SliceContext} context
  */
 export function createRecordSlice({set, get, adapters, services}) {
-  const {recordRepository, recordingLibrary} = services;
+  const {logArchive, recordRepository, recordingLibrary} = services;
   const serialize = pLimit(1);
 
   /** Repeats `write` until it succeeds, with `isSaveFailing` set meanwhile. */
@@ -29,8 +30,12 @@ export function createRecordSlice({set, get, adapters, services}) {
   }
 
   async function saveRecord(record) {
+    const archivedRecord = await logArchive.archiveOlderLogs(
+      record,
+      retryWrite,
+    );
     const storedRecord = await retryWrite(() =>
-      recordRepository.saveRecord(record),
+      recordRepository.saveRecord(archivedRecord),
     );
     set({record: storedRecord, hasProfile: true});
   }
@@ -42,7 +47,8 @@ export function createRecordSlice({set, get, adapters, services}) {
    */
   async function removeProfileData() {
     await adapters.tokenStore.deleteToken();
-    await recordRepository.removeOtherSegments([]);
+    await recordRepository.removeJournal();
+    await logArchive.removeOtherSegments([]);
   }
 
   return {
@@ -79,10 +85,34 @@ export function createRecordSlice({set, get, adapters, services}) {
       });
     },
 
+    /**
+     * Like `updateRecord`, for the grade of `log`.
+     *
+     * @returns {Promise<object | null>} The argument of `revertGrade`, or null
+     *   when a reset or a restore has removed the item.
+     */
+    storeGrade(log) {
+      return serialize(async () => {
+        const {record} = get();
+        const previousItem = record.reviewItems.find(
+          item => item.id === log.reviewItemId,
+        );
+        if (!previousItem) {
+          return null;
+        }
+        const entry = createGradeEntry(previousItem, log);
+        const gradedRecord = await retryWrite(() =>
+          recordRepository.saveGrade(record, entry),
+        );
+        set({record: gradedRecord});
+        return {entry, previousItem};
+      });
+    },
+
     /** Waits for pending writes, whose new segments the record does not name yet. */
     removeUnusedSegments() {
       return serialize(() =>
-        recordRepository.removeOtherSegments(get().record.logSegments),
+        logArchive.removeOtherSegments(get().record.logSegments),
       ).catch(logBackgroundError);
     },
 
