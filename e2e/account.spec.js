@@ -63,7 +63,10 @@ test('acceptance check 11: typing "RESET" returns the app to the fresh-install s
   await app.relaunch();
   await getButton(page, 'Start learning').click();
   await expect(page.getByText('0 due')).toBeVisible();
-  expect(await app.readRecord()).toEqual(createEmptyRecord());
+  expect(await app.readRecord()).toEqual({
+    ...createEmptyRecord(),
+    journalId: expect.any(String),
+  });
   await getRow(page, 'Word list').click();
   await expect(page.getByText('No words yet')).toBeVisible();
 });
