@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet} from 'react-native';
 
 import {radii, sizes, useTheme} from '../config/theme';
@@ -18,7 +19,7 @@ import {useControlColorName} from './SurfaceContext';
  * @param {number} [props.size]
  * @param {boolean} [props.disabled]
  */
-export default function IconButton({
+function IconButton({
   label,
   icon,
   text,
@@ -66,6 +67,8 @@ export default function IconButton({
     </AppPressable>
   );
 }
+
+export default memo(IconButton);
 
 const styles = StyleSheet.create({
   button: {

@@ -12,8 +12,6 @@ import SegmentedBar from './SegmentedBar';
  * @param {string} [props.closeLabel]
  * @param {number} props.completedCount
  * @param {number} props.totalCount
- * @param {number} [props.currentNumber] Shown as "2/6"; defaults to the step
- *   after the completed ones.
  * @param {React.ReactNode} [props.trailing]
  */
 export default function SessionHeader({
@@ -21,9 +19,9 @@ export default function SessionHeader({
   closeLabel = 'Close',
   completedCount,
   totalCount,
-  currentNumber = Math.min(completedCount + 1, totalCount),
   trailing,
 }) {
+  const currentNumber = Math.min(completedCount + 1, totalCount);
   return (
     <View style={styles.header}>
       <IconButton icon="close" label={closeLabel} onPress={onClose} />

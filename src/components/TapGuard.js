@@ -1,6 +1,8 @@
 import {useEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+import {useIsPreloaded} from '../store/PreloadContext';
+
 /** The system's double-tap timeout on Android. */
 const DOUBLE_TAP_TIMEOUT_MS = 300;
 
@@ -12,14 +14,18 @@ const DOUBLE_TAP_TIMEOUT_MS = 300;
  */
 export default function TapGuard({phase = 'initial', style, children}) {
   const [settledPhase, setSettledPhase] = useState(null);
+  const isPreloaded = useIsPreloaded();
 
   useEffect(() => {
+    if (isPreloaded) {
+      return;
+    }
     const timer = setTimeout(
       () => setSettledPhase(phase),
       DOUBLE_TAP_TIMEOUT_MS,
     );
     return () => clearTimeout(timer);
-  }, [phase]);
+  }, [phase, isPreloaded]);
 
   return (
     <View

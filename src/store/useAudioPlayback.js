@@ -2,6 +2,7 @@ import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, useEffect, useEffectEvent, useId, useMemo} from 'react';
 import {selectReferenceClip} from '../domain/audioClip';
 import {useAppStore} from './AppContext';
+import {useIsPreloaded} from './PreloadContext';
 
 /**
  * Returns `playClips(clips)` and `stopPlayback()`. What this component started
@@ -43,12 +44,13 @@ export function useReferenceClip(utterance) {
 export function useAutoplay(clip) {
   const {playClips} = useAudioPlayback();
   const isAutoplayOn = useAppStore(state => state.record.settings.autoplay);
+  const isPreloaded = useIsPreloaded();
   const playIfEnabled = useEffectEvent(() => {
-    if (isAutoplayOn) {
+    if (isAutoplayOn && !isPreloaded) {
       playClips([clip]);
     }
   });
   useEffect(() => {
     playIfEnabled();
-  }, [clip.id]);
+  }, [clip.id, isPreloaded]);
 }

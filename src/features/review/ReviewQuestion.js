@@ -1,9 +1,10 @@
-import {useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 
 import ListeningQuestion from '../../components/ListeningQuestion';
 import SpeakingQuestion from '../../components/SpeakingQuestion';
 import {selectWordForm} from '../../domain/wordForms';
 import {useAppStore} from '../../store/AppContext';
+import {useIsPreloaded} from '../../store/PreloadContext';
 import GradeButtons from './GradeButtons';
 import RevealedMeaning from './RevealedMeaning';
 
@@ -14,20 +15,33 @@ import RevealedMeaning from './RevealedMeaning';
  * @param {import('../../domain/course').Course} props.course
  * @param {import('../../domain/types').ReviewItem} props.item
  * @param {import('../../domain/types').Word} props.word
- * @param {ReturnType<import('./useReviewSession').default>} props.session
+ * @param {number} props.itemIndex
+ * @param {import('./createReviewSessionStore').ReviewSessionStore} props.sessionStore
  */
-export default function ReviewQuestion({course, item, word, session}) {
+export default function ReviewQuestion({
+  course,
+  item,
+  word,
+  itemIndex,
+  sessionStore,
+}) {
+  const {submitGrade, submitGradeAndAdvance, showNextItem} =
+    sessionStore.getState();
   const speakerForm = useAppStore(state => state.record.settings.speakerForm);
   const [isRevealed, setIsRevealed] = useState(false);
+  const isPreloaded = useIsPreloaded();
+  const startMsRef = useRef(null);
   // performance.now() is monotonic, so a change of the clock does not affect it.
-  const [startMs] = useState(() => performance.now());
-  const getElapsedMs = () => performance.now() - startMs;
+  useEffect(() => {
+    startMsRef.current = performance.now();
+  }, [isPreloaded]);
+  const getElapsedMs = () => performance.now() - startMsRef.current;
   const form = selectWordForm(word, speakerForm, item.reps);
 
   const gradeButtons = (
     <GradeButtons
       item={item}
-      onGrade={grade => session.submitGradeAndAdvance(grade, getElapsedMs())}
+      onGrade={grade => submitGradeAndAdvance(itemIndex, grade, getElapsedMs())}
     />
   );
 
@@ -45,9 +59,9 @@ export default function ReviewQuestion({course, item, word, session}) {
       word={word}
       form={form}
       onPick={isCorrect =>
-        session.submitGrade(isCorrect ? 'good' : 'again', getElapsedMs())
+        submitGrade(itemIndex, isCorrect ? 'good' : 'again', getElapsedMs())
       }
-      onContinue={session.showNextItem}
+      onContinue={() => showNextItem(itemIndex)}
       onReveal={() => setIsRevealed(true)}
     />
   );

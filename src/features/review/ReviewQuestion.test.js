@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {AccessibilityInfo} from 'react-native';
 
 import {advanceTime, pressControl} from '../../../dev/testing/renderApp';
 import {
@@ -149,4 +150,43 @@ test('Record tapped twice keeps recording', async () => {
   await pressTwice('Record', 'Stop recording');
 
   expect(adapters.audioRecorder.isRecording()).toBe(true);
+});
+
+describe('the preloaded next question', () => {
+  test('is hidden from a screen reader', async () => {
+    await openReview([{wordId: 'tea'}, {wordId: 'coffee', skill: 'produce'}]);
+
+    expect(screen.queryByText('Say it in Egyptian')).toBeNull();
+    expect(
+      screen.getByText('Say it in Egyptian', {includeHiddenElements: true}),
+    ).toBeOnTheScreen();
+  });
+
+  test('is not announced', async () => {
+    AccessibilityInfo.announceForAccessibility.mockClear();
+
+    await openReview([{wordId: 'tea'}, {wordId: 'coffee', skill: 'produce'}]);
+
+    expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([
+      ['What does it mean?'],
+    ]);
+  });
+
+  test('plays only once it is shown', async () => {
+    const {adapters} = await openReview(ITEMS);
+    expect(adapters.audioPlayer.getPlaybacks()).toHaveLength(1);
+
+    await pressControls('Reveal', GOOD);
+
+    expect(adapters.audioPlayer.getPlaybacks()).toHaveLength(2);
+  });
+
+  test('is timed from when it is shown', async () => {
+    const device = await openReview(ITEMS);
+    await advanceTime(3000);
+
+    await pressControls('Reveal', GOOD, 'Coffee');
+
+    expect(device.readRecord().recentLogs[1].elapsedMs).toBe(500);
+  });
 });
