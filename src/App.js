@@ -13,6 +13,7 @@ import {
 import AppToast from './components/AppToast';
 import FontScaleContext from './components/FontScaleContext';
 import {fontSources} from './config/fontSources';
+import ThemeProvider from './config/ThemeProvider';
 import {RecoveryScreen, SaveFailureBanner} from './features/recovery';
 import RootStack from './RootStack';
 import {AppContext, useAppStore} from './store/AppContext';
@@ -37,7 +38,9 @@ export function createApp(adapters) {
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <SafeAreaOverride insets={adapters.safeAreaInsets}>
               <FontScaleContext value={adapters.fontScale ?? 1}>
-                <AppContent />
+                <ThemeProvider>
+                  <AppContent />
+                </ThemeProvider>
               </FontScaleContext>
             </SafeAreaOverride>
           </SafeAreaProvider>

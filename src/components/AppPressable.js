@@ -13,28 +13,33 @@ const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
  * @param {object} props
  * @param {string} [props.role]
  * @param {number} [props.pressedScale]
+ * @param {boolean} [props.animated] False skips the release animation, which
+ *   adds to every render. Use it in list rows.
  */
 export default function AppPressable({
   role = 'button',
   pressedScale = 0.97,
+  animated = true,
   style,
   ...pressableProps
 }) {
   const [isPressed, setIsPressed] = useState(false);
   const releaseDurationMs = useMotionDuration(durations.press);
-  const feedbackStyle = {
-    opacity: isPressed ? 0.75 : 1,
-    transform: [{scale: isPressed ? pressedScale : 1}],
+  const pressedStyle = {opacity: 0.75, transform: [{scale: pressedScale}]};
+  const transitionStyle = {
+    opacity: 1,
+    transform: [{scale: 1}],
     transitionProperty: ['opacity', 'transform'],
     transitionDuration: isPressed ? 0 : releaseDurationMs,
   };
+  const Container = animated ? AnimatedPressable : Pressable;
 
   return (
-    <AnimatedPressable
+    <Container
       role={role}
       onPressIn={() => setIsPressed(true)}
       onPressOut={() => setIsPressed(false)}
-      style={[style, feedbackStyle]}
+      style={[style, animated && transitionStyle, isPressed && pressedStyle]}
       {...pressableProps}
     />
   );

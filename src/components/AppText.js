@@ -31,29 +31,32 @@ export default function AppText({
   ...textProps
 }) {
   const {colors} = useTheme();
-  const textStyle = StyleSheet.flatten([
-    typography[variant],
+  const textStyle = [
+    variantStyles[variant],
     {color: colors[color]},
     centered && styles.centered,
     style,
-  ]);
+  ];
+  const {fontSize, lineHeight} = StyleSheet.flatten(textStyle);
   const maxScale =
-    maxFontSizeMultiplier ?? (textStyle.fontSize >= LARGE_FONT_SIZE ? 1.5 : 2);
+    maxFontSizeMultiplier ?? (fontSize >= LARGE_FONT_SIZE ? 1.5 : 2);
   const scale = Math.min(useContext(FontScaleContext), maxScale);
+  const scaledStyle = scale !== 1 && {
+    fontSize: fontSize * scale,
+    lineHeight: lineHeight * scale,
+  };
 
   return (
     <Text
       aria-level={textProps.role === 'heading' ? 1 : undefined}
       maxFontSizeMultiplier={maxScale}
-      style={{
-        ...textStyle,
-        fontSize: textStyle.fontSize * scale,
-        lineHeight: textStyle.lineHeight * scale,
-      }}
+      style={[textStyle, scaledStyle]}
       {...textProps}
     />
   );
 }
+
+const variantStyles = StyleSheet.create(typography);
 
 const styles = StyleSheet.create({
   centered: {textAlign: 'center', maxWidth: '100%'},

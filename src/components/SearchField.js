@@ -1,3 +1,4 @@
+import {useCallback, useDeferredValue} from 'react';
 import IconButton from './IconButton';
 import PillInput from './PillInput';
 
@@ -14,6 +15,10 @@ export default function SearchField({
   placeholder,
   ...inputProps
 }) {
+  // Mounting the button must not delay the first results.
+  const canClear = useDeferredValue(value !== '');
+  const clearText = useCallback(() => onChangeText(''), [onChangeText]);
+
   return (
     <PillInput
       role="searchbox"
@@ -24,12 +29,12 @@ export default function SearchField({
       value={value}
       onChangeText={onChangeText}
       trailing={
-        value !== '' && (
+        canClear && (
           <IconButton
             icon="close-circle"
             label="Clear search"
             color="textMuted"
-            onPress={() => onChangeText('')}
+            onPress={clearText}
           />
         )
       }

@@ -8,18 +8,18 @@ import {formatCount} from './formatText';
 import SectionLabel from './SectionLabel';
 import useListContentStyle from './useListContentStyle';
 
-/** The rows that fit above the keyboard. The others follow in a later render. */
-const IMMEDIATE_ROW_COUNT = 5;
+/** The rows that show above the keyboard at 390×844. The others follow in a later render. */
+const IMMEDIATE_ROW_COUNT = 4;
 const PAGE_ROW_COUNT = 20;
 
 /**
  * Ranked search results, a page at a time. It belongs in `<Screen body="list">`.
  * It is not virtualized: a FlatList keeps row offsets that each keystroke invalidates.
  * @param {object} props
- * @param {string} props.query
+ * @param {string} props.query Blank while the results are preloaded.
  * @param {import('../domain/types').Word[]} props.words
  * @param {(word: import('../domain/types').Word) => React.ReactNode} props.renderWord
- * @param {React.ReactNode} props.emptyView Shown when `words` is empty.
+ * @param {React.ReactNode} props.emptyView Shown when a query has no result.
  */
 export default function SearchResults({query, words, renderWord, emptyView}) {
   const scrollRef = useRef(null);
@@ -27,17 +27,11 @@ export default function SearchResults({query, words, renderWord, emptyView}) {
   const [page, setPage] = useState({query, rowCount: PAGE_ROW_COUNT});
   const rowCount = page.query === query ? page.rowCount : PAGE_ROW_COUNT;
 
+  // Deferred, so that the scroll's layout does not delay the first rows.
+  const deferredQuery = useDeferredValue(query);
   useEffect(() => {
     scrollRef.current.scrollTo({y: 0, animated: false});
-  }, [query]);
-
-  // Index keys let the next results reuse the mounted rows.
-  const rows = words.slice(0, rowCount).map((word, index) => (
-    <Fragment key={index}>
-      {index > 0 && <Divider />}
-      {renderWord(word)}
-    </Fragment>
-  ));
+  }, [deferredQuery]);
 
   return (
     <ScrollView
@@ -46,14 +40,23 @@ export default function SearchResults({query, words, renderWord, emptyView}) {
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[contentStyle, styles.content]}>
       {words.length === 0 ? (
-        emptyView
+        query !== '' && emptyView
       ) : (
         <>
           <SectionLabel>{formatCount(words.length, 'result')}</SectionLabel>
           <Card style={styles.card}>
-            {rows.slice(0, IMMEDIATE_ROW_COUNT)}
-            {rows.length > IMMEDIATE_ROW_COUNT && (
-              <Deferred>{rows.slice(IMMEDIATE_ROW_COUNT)}</Deferred>
+            <Rows
+              words={words.slice(0, IMMEDIATE_ROW_COUNT)}
+              renderWord={renderWord}
+            />
+            {words.length > IMMEDIATE_ROW_COUNT && (
+              <Deferred>
+                <Divider />
+                <Rows
+                  words={words.slice(IMMEDIATE_ROW_COUNT, rowCount)}
+                  renderWord={renderWord}
+                />
+              </Deferred>
             )}
           </Card>
         </>
@@ -68,6 +71,16 @@ export default function SearchResults({query, words, renderWord, emptyView}) {
       )}
     </ScrollView>
   );
+}
+
+/** Index keys let the next results reuse the mounted rows. */
+function Rows({words, renderWord}) {
+  return words.map((word, index) => (
+    <Fragment key={index}>
+      {index > 0 && <Divider />}
+      {renderWord(word)}
+    </Fragment>
+  ));
 }
 
 /** Mounts and updates its children in an interruptible background render. */

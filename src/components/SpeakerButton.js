@@ -43,6 +43,7 @@ export default function SpeakerButton({
       <IconButton
         {...appearance}
         {...idleAppearance}
+        animated={false}
         style={style}
         {...buttonProps}
       />

@@ -25,6 +25,7 @@ export default function StarButton({word}) {
       icon={isStarred ? 'star' : 'star-outline'}
       fill={isStarred ? 'selected' : null}
       color={isStarred ? 'onAccent' : 'link'}
+      animated={false}
       onPress={handlePress}
     />
   );

@@ -1,7 +1,8 @@
-import {Pressable, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {sizes, spacing} from '../config/theme';
 import {selectWordForm} from '../domain/wordForms';
 import {useAppStore} from '../store/AppContext';
+import AppPressable from './AppPressable';
 import AppText from './AppText';
 import Icon from './Icon';
 import PlayButton from './PlayButton';
@@ -68,13 +69,13 @@ export default function WordRow({
     <View style={styles.row}>
       <PlayButton utterance={utterance} size="small" />
       {onPress ? (
-        // AppPressable's animation would add to the mount time of every row.
-        <Pressable
-          role="button"
+        <AppPressable
+          animated={false}
+          pressedScale={1}
           onPress={onPress}
-          style={({pressed}) => [contentStyle, pressed && styles.pressed]}>
+          style={contentStyle}>
           {content}
-        </Pressable>
+        </AppPressable>
       ) : (
         <View style={contentStyle}>{content}</View>
       )}
@@ -94,7 +95,6 @@ const styles = StyleSheet.create({
     paddingVertical: 11,
   },
   stacked: {flexDirection: 'column', alignItems: 'flex-start'},
-  pressed: {opacity: 0.6},
   texts: {flex: 1},
   stackedTexts: {alignSelf: 'stretch'},
 });

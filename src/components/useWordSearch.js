@@ -1,6 +1,6 @@
-import {useMemo, useState} from 'react';
+import {startTransition, useMemo, useState} from 'react';
 import {searchWords} from '../domain/search';
-import {getSearchKeys} from '../domain/searchText';
+import {getSearchIndex} from '../domain/searchIndex';
 
 /**
  * Holds a search over `words`. `query` is trimmed, and `fieldProps` go to a SearchField.
@@ -10,17 +10,24 @@ import {getSearchKeys} from '../domain/searchText';
  */
 export default function useWordSearch(words, initialQuery = '') {
   const [text, setText] = useState(initialQuery);
+  const [isPrepared, setIsPrepared] = useState(false);
   const query = text.trim();
   const matches = useMemo(() => searchWords(words, query), [words, query]);
+
+  /** Does the work of the first keystroke while the keyboard opens. */
+  function prepareSearch() {
+    getSearchIndex(words);
+    startTransition(() => setIsPrepared(true));
+  }
 
   return {
     query,
     matches,
+    isPrepared,
     fieldProps: {
       value: text,
       onChangeText: setText,
-      // Fills the key cache while the keyboard opens, not on the first keystroke.
-      onFocus: () => words.forEach(getSearchKeys),
+      onFocus: prepareSearch,
     },
   };
 }

@@ -1,4 +1,4 @@
-import {useColorScheme} from 'react-native';
+import {createContext, useContext} from 'react';
 
 const sharedColors = {
   primary: '#39B8FF',
@@ -78,9 +78,10 @@ export const themes = {
   },
 };
 
-/** Returns the theme of the system's color scheme. */
+export const ThemeContext = createContext(themes.light);
+
 export function useTheme() {
-  return useColorScheme() === 'dark' ? themes.dark : themes.light;
+  return useContext(ThemeContext);
 }
 
 const ACCENT_NAMES = ['cyan', 'gold', 'coral', 'green'];

@@ -1,3 +1,4 @@
+import {filterWordsByKey} from './searchIndex';
 import {getSearchKeys, normalizeText, removeApostrophes} from './searchText';
 import {
   buildApproximatePattern,
@@ -12,6 +13,8 @@ import {
  * @property {keyof import('./searchText').SearchKeys} key The search key to test.
  * @property {string | null} source A regular expression source, or null for no match. A normalized
  *   query holds no regular expression syntax, so it needs no escaping.
+ * @property {Word[]} wordStartMatches Every extent implies this one.
+ * @property {Word[]} wholeWordMatches Every extent that ends a word implies this one.
  */
 
 /** Longer than any phrase of the course. It bounds the size of the patterns. */
@@ -29,53 +32,48 @@ const WHOLE_WORDS = [' ', ' '];
 const WORD_START = [' ', ''];
 const PARTIAL_EXTENTS = [['^ ', ' '], WHOLE_WORDS, ['^ ', ''], WORD_START];
 
-/** Returns a matcher for each extent and term, in order of rank. */
-function createMatchers(terms, extents) {
-  return extents.flatMap(([before, after]) =>
-    terms
-      .filter(({source}) => source)
-      .map(({key, source}) => ({
-        key,
-        pattern: new RegExp(before + source + after, 'm'),
-      })),
-  );
-}
-
-/** Returns the matching words, by the index of their first matcher and then in input order. */
-function rankWords(words, matchers) {
-  const wordsByRank = matchers.map(() => []);
-  for (const word of words) {
-    const keys = getSearchKeys(word);
-    const rank = matchers.findIndex(({key, pattern}) =>
-      pattern.test(keys[key]),
-    );
-    if (rank !== -1) {
-      wordsByRank[rank].push(word);
-    }
+function filterByExtent(words, {key, source}, [before, after]) {
+  if (words.length === 0) {
+    return words;
   }
-  return wordsByRank.flat();
+  const pattern = new RegExp(before + source + after, 'm');
+  return words.filter(word => pattern.test(getSearchKeys(word)[key]));
 }
 
-/** Every extent implies `WORD_START`, so one test for each term discards most words before ranking. */
-function listCandidates(words, terms) {
-  const matchers = createMatchers(terms, [WORD_START]);
-  return words.filter(word => {
-    const keys = getSearchKeys(word);
-    return matchers.some(({key, pattern}) => pattern.test(keys[key]));
-  });
+/** @returns {Term} */
+function createTerm(words, key, source) {
+  const wordStartMatches = source
+    ? filterWordsByKey(words, key, ` ${source}`)
+    : [];
+  const wholeWordMatches = filterByExtent(
+    wordStartMatches,
+    {key, source},
+    WHOLE_WORDS,
+  );
+  return {key, source, wordStartMatches, wholeWordMatches};
+}
+
+/** Returns the words that `term` matches at `extent`, in input order. */
+function matchTerm(term, extent) {
+  const [before, after] = extent;
+  const candidates = after ? term.wholeWordMatches : term.wordStartMatches;
+  return before === ' ' ? candidates : filterByExtent(candidates, term, extent);
+}
+
+/** Returns the matches of each extent and term, in order of rank. A word can recur. */
+function listMatches(terms, extents) {
+  return extents.flatMap(extent =>
+    terms.flatMap(term => matchTerm(term, extent)),
+  );
 }
 
 /** Spaces and the article are optional, since writers differ in both. */
 function searchArabicScript(words, query) {
   const letters = [...query.replace(/ /g, '')];
-  const terms = [
-    {key: 'arabic', source: query},
-    {key: 'arabic', source: OPTIONAL_ARABIC_ARTICLE + letters.join(' ?')},
-  ];
-  return rankWords(
-    words,
-    createMatchers(terms, [WHOLE_LINE, ...PARTIAL_EXTENTS]),
+  const terms = [query, OPTIONAL_ARABIC_ARTICLE + letters.join(' ?')].map(
+    source => createTerm(words, 'arabic', source),
   );
+  return listMatches(terms, [WHOLE_LINE, ...PARTIAL_EXTENTS]);
 }
 
 /** Other words may come between the typed ones, and "thanks" finds "thank you". */
@@ -87,37 +85,38 @@ function buildEnglishPattern(query) {
 }
 
 function searchLatinScript(words, query) {
-  const english = {key: 'english', source: buildEnglishPattern(query)};
-  const [spelling, sounds, approximation] = [
-    replaceChatDigits,
-    buildSoundPattern,
-    buildApproximatePattern,
-  ].map(buildPattern => ({key: 'romanized', source: buildPattern(query)}));
-  const formalSpelling = {...spelling, key: 'formal'};
-  const formalSounds = {...sounds, key: 'formal'};
-  const terms = [spelling, english, sounds, formalSpelling, formalSounds];
-  const candidates = listCandidates(words, terms);
+  const english = createTerm(words, 'english', buildEnglishPattern(query));
+  const spelling = createTerm(words, 'romanized', replaceChatDigits(query));
+  const sounds = createTerm(words, 'romanized', buildSoundPattern(query));
+  const formalSpelling = createTerm(words, 'formal', spelling.source);
+  const formalSounds = createTerm(words, 'formal', sounds.source);
 
   // "no" is an English word of the course, so it is not also read as the start of nūr.
-  const isEnglishWord =
-    rankWords(candidates, createMatchers([english], [WHOLE_WORDS])).length > 0;
-  const matches = rankWords(candidates, [
-    ...createMatchers(terms, [WHOLE_LINE]),
-    ...createMatchers(
+  const isEnglishWord = english.wholeWordMatches.length > 0;
+  const matches = [
+    ...listMatches(
+      [spelling, english, sounds, formalSpelling, formalSounds],
+      [WHOLE_LINE],
+    ),
+    ...listMatches(
       isEnglishWord ? [spelling, english] : [spelling, english, sounds],
       PARTIAL_EXTENTS,
     ),
-  ]);
+  ];
   if (matches.length > 0) {
     return matches;
   }
 
   // Beside a closer match, these would be unrelated words.
-  const weakCandidates = listCandidates(words, [approximation, formalSpelling]);
-  const weakMatches = rankWords(weakCandidates, [
-    ...createMatchers([approximation], [WHOLE_LINE, WHOLE_WORDS]),
-    ...createMatchers([formalSpelling], PARTIAL_EXTENTS),
-  ]);
+  const approximation = createTerm(
+    words,
+    'romanized',
+    buildApproximatePattern(query),
+  );
+  const weakMatches = [
+    ...listMatches([approximation], [WHOLE_LINE, WHOLE_WORDS]),
+    ...listMatches([formalSpelling], PARTIAL_EXTENTS),
+  ];
   return weakMatches.length === 0 && LEADING_PARTICLE.test(query)
     ? searchLatinScript(words, query.replace(LEADING_PARTICLE, ''))
     : weakMatches;
@@ -127,7 +126,7 @@ function searchLatinScript(words, query) {
  * Finds words by their romanization as learners spell it, English, Arabic script, inflected forms
  * or formal equivalent.
  *
- * @param {Word[]} words
+ * @param {Word[]} words Treated as immutable.
  * @param {string} query
  * @returns {Word[]} Best match first, and `words` itself for a blank query.
  */
@@ -139,7 +138,8 @@ export function searchWords(words, query) {
   if (normalizedQuery === '' || normalizedQuery.length > MAX_QUERY_LENGTH) {
     return [];
   }
-  return ARABIC_LETTER.test(normalizedQuery)
+  const matches = ARABIC_LETTER.test(normalizedQuery)
     ? searchArabicScript(words, normalizedQuery)
     : searchLatinScript(words, normalizedQuery);
+  return [...new Set(matches)];
 }

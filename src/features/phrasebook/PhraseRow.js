@@ -34,6 +34,7 @@ function PhraseRow({word, showsFormal}) {
             text="Show"
             label={`Show ${word.english}`}
             color="link"
+            animated={false}
             onPress={() => navigate('PhraseDisplay', {wordId: word.id})}
           />
         </View>

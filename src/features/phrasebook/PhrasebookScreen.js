@@ -3,6 +3,7 @@ import NoResultsCard from '../../components/NoResultsCard';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
 import SearchField from '../../components/SearchField';
+import SearchLayers from '../../components/SearchLayers';
 import SearchResults from '../../components/SearchResults';
 import useWordSearch from '../../components/useWordSearch';
 import {isFormalMatch} from '../../domain/formalMatch';
@@ -13,10 +14,8 @@ import SituationMenu from './SituationMenu';
 /** Route params: an optional `{query}` to start with. */
 export default function PhrasebookScreen({navigation, route}) {
   const words = useAppStore(state => state.course.words);
-  const {query, matches, fieldProps} = useWordSearch(
-    words,
-    route.params?.query,
-  );
+  const search = useWordSearch(words, route.params?.query);
+  const {query, matches, fieldProps} = search;
 
   return (
     <Screen
@@ -27,28 +26,30 @@ export default function PhrasebookScreen({navigation, route}) {
           <SearchField placeholder="Search phrases" {...fieldProps} />
         </>
       }>
-      {query === '' ? (
+      <SearchLayers
+        search={search}
+        results={
+          <SearchResults
+            query={query}
+            words={matches}
+            renderWord={word => (
+              <PhraseRow word={word} showsFormal={isFormalMatch(word, query)} />
+            )}
+            emptyView={
+              <NoResultsCard
+                title="No phrase found"
+                text="Try one word: in English, in Arabic script, or spelled the way it sounds.">
+                <Button
+                  compact
+                  label="Browse by situation"
+                  onPress={() => fieldProps.onChangeText('')}
+                />
+              </NoResultsCard>
+            }
+          />
+        }>
         <SituationMenu />
-      ) : (
-        <SearchResults
-          query={query}
-          words={matches}
-          renderWord={word => (
-            <PhraseRow word={word} showsFormal={isFormalMatch(word, query)} />
-          )}
-          emptyView={
-            <NoResultsCard
-              title="No phrase found"
-              text="Try one word: in English, in Arabic script, or spelled the way it sounds.">
-              <Button
-                compact
-                label="Browse by situation"
-                onPress={() => fieldProps.onChangeText('')}
-              />
-            </NoResultsCard>
-          }
-        />
-      )}
+      </SearchLayers>
     </Screen>
   );
 }

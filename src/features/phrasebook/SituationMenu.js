@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {formatCount} from '../../components/formatText';
 import IconTile from '../../components/IconTile';
@@ -11,7 +12,7 @@ import {useAppStore} from '../../store/AppContext';
 import SituationTile from './SituationTile';
 
 /** Links to the starred phrases and to each unit. */
-export default function SituationMenu() {
+function SituationMenu() {
   const {navigate} = useNavigation();
   const contentStyle = useListContentStyle();
   const course = useAppStore(state => state.course);
@@ -53,6 +54,8 @@ export default function SituationMenu() {
     </ScrollView>
   );
 }
+
+export default memo(SituationMenu);
 
 const styles = StyleSheet.create({
   content: {gap: spacing.section, paddingTop: 2},

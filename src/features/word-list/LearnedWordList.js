@@ -1,15 +1,10 @@
-import {useNavigation} from '@react-navigation/native';
-import {memo, useMemo, useState} from 'react';
-import AppText from '../../components/AppText';
+import {useCallback, useMemo, useState} from 'react';
 import {useIsLargeText} from '../../components/FontScaleContext';
-import {formatCount} from '../../components/formatText';
 import Screen from '../../components/Screen';
-import ScreenHeader from '../../components/ScreenHeader';
 import SearchField from '../../components/SearchField';
+import SearchLayers from '../../components/SearchLayers';
 import SearchResults from '../../components/SearchResults';
 import useWordSearch from '../../components/useWordSearch';
-import WordRow from '../../components/WordRow';
-import WordSectionList from '../../components/WordSectionList';
 import {isFormalMatch} from '../../domain/formalMatch';
 import {
   filterSections,
@@ -17,25 +12,17 @@ import {
   listSectionWords,
 } from '../../domain/wordSections';
 import {useAppStore} from '../../store/AppContext';
+import LearnedSections from './LearnedSections';
+import LearnedWordRow from './LearnedWordRow';
 import NoMatchView from './NoMatchView';
 import StrengthFilter from './StrengthFilter';
-
-const LearnedWordRow = memo(function LearnedWordRow(rowProps) {
-  const {navigate} = useNavigation();
-  return (
-    <WordRow
-      {...rowProps}
-      onPress={() => navigate('WordDetail', {wordId: rowProps.word.id})}
-    />
-  );
-});
+import WordListHeader from './WordListHeader';
 
 /**
  * The learner's words, with search and the strength filter.
  * @param {{sections: import('../../domain/wordSections').WordSection[]}} props
  */
 export default function LearnedWordList({sections}) {
-  const {goBack} = useNavigation();
   const isLargeText = useIsLargeText();
   const reviewItems = useAppStore(state => state.record.reviewItems);
   const [strength, setStrength] = useState(null);
@@ -51,63 +38,55 @@ export default function LearnedWordList({sections}) {
     () => listSectionWords(filteredSections),
     [filteredSections],
   );
-  const {query, matches, fieldProps} = useWordSearch(words);
-  const emptyView = (
-    <NoMatchView
-      query={query}
-      strength={strength}
-      onClearFilter={() => setStrength(null)}
-    />
-  );
-
-  function renderWord(word) {
-    return (
-      <LearnedWordRow
-        word={word}
-        strength={strengths.get(word.id)}
-        showsFormal={isFormalMatch(word, query)}
-      />
-    );
-  }
+  const search = useWordSearch(words);
+  const {query} = search;
+  const clearFilter = useCallback(() => setStrength(null), []);
 
   return (
     <Screen
       body="list"
       header={
         <>
-          <ScreenHeader
-            title="Word list"
-            onBack={goBack}
-            trailing={
-              <AppText variant="caption" maxFontSizeMultiplier={1.3}>
-                {formatCount(words.length, 'word')}
-              </AppText>
-            }
-          />
+          <WordListHeader wordCount={words.length} />
           <SearchField
             placeholder={
               isLargeText ? 'Search words' : 'Search Egyptian or English'
             }
-            {...fieldProps}
+            {...search.fieldProps}
           />
           <StrengthFilter value={strength} onChange={setStrength} />
         </>
       }>
-      {query === '' ? (
-        <WordSectionList
+      <SearchLayers
+        search={search}
+        results={
+          <SearchResults
+            query={query}
+            words={search.matches}
+            renderWord={word => (
+              <LearnedWordRow
+                word={word}
+                strength={strengths.get(word.id)}
+                showsFormal={isFormalMatch(word, query)}
+              />
+            )}
+            emptyView={
+              <NoMatchView
+                query={query}
+                strength={strength}
+                onClearFilter={clearFilter}
+              />
+            }
+          />
+        }>
+        <LearnedSections
           key={strength}
           sections={filteredSections}
-          renderWord={renderWord}
-          ListEmptyComponent={emptyView}
+          strengths={strengths}
+          strength={strength}
+          onClearFilter={clearFilter}
         />
-      ) : (
-        <SearchResults
-          query={query}
-          words={matches}
-          renderWord={renderWord}
-          emptyView={emptyView}
-        />
-      )}
+      </SearchLayers>
     </Screen>
   );
 }

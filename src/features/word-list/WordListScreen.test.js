@@ -1,7 +1,11 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 import {buildManifest, createWord} from '../../../dev/fakeApi';
 import {createReviewItem} from '../../../dev/testing/recordBuilders';
-import {pressControl, renderApp} from '../../../dev/testing/renderApp';
+import {
+  advanceTime,
+  pressControl,
+  renderApp,
+} from '../../../dev/testing/renderApp';
 import {
   getLastPlayedFileName,
   listRowWords,
@@ -238,4 +242,25 @@ describe('search', () => {
     expect(screen.getByRole('searchbox')).toHaveDisplayValue('money');
     expect(listRowWords()).toEqual(['filūs']);
   });
+});
+
+test('a search leaves the list mounted, and hidden from a screen reader', async () => {
+  await openWordList({doneLessonCount: 1});
+
+  await searchFor('hello');
+
+  expect(screen.queryByText(/^Lesson 1/)).toBeNull();
+  expect(
+    screen.getByText(/^Lesson 1/, {includeHiddenElements: true}),
+  ).toBeOnTheScreen();
+});
+
+test('focusing the search field changes no row', async () => {
+  await openWordList({doneLessonCount: 1});
+  const rowWords = listRowWords();
+
+  fireEvent(screen.getByRole('searchbox'), 'focus');
+  await advanceTime(100);
+
+  expect(listRowWords()).toEqual(rowWords);
 });
