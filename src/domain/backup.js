@@ -13,10 +13,16 @@ import {getLocalDate} from './time';
  */
 
 /**
- * `isOnPhone` is true when the phone is known to have all of the backup's progress.
+ * The result of comparing a backup with the phone. It is absent when the
+ * backup could not be downloaded.
  *
- * @typedef {ProgressSummary & {revision: string, isOnPhone?: boolean}} BackupSummary
+ * @typedef {object} BackupComparison
+ * @property {boolean} isOnPhone The phone has all of the backup's progress.
+ * @property {number | null} containedChangeCount The record's `changeCount` at
+ *   the comparison, if the backup has all of the phone's progress.
  */
+
+/** @typedef {ProgressSummary & {revision: string} & Partial<BackupComparison>} BackupSummary */
 
 /** @typedef {'phone' | 'backup'} ProgressSource */
 
@@ -112,6 +118,15 @@ export function selectNewerSource(record, backupSummary) {
   return isPhoneNewer ? 'phone' : 'backup';
 }
 
+/** Returns whether a restore may discard progress of the phone. */
+export function hasProgressOutsideBackup(record, backupSummary) {
+  // The comparison does not detect a removed star or a reset word, but the link does.
+  const hasLinkedChanges =
+    record.backupLink !== null && hasChangesSinceBackup(record);
+  const isContained = backupSummary.containedChangeCount === record.changeCount;
+  return hasProgress(record) && (hasLinkedChanges || !isContained);
+}
+
 /**
  * Returns whether keeping `keptSource` may discard progress that has no other copy.
  *
@@ -120,18 +135,14 @@ export function selectNewerSource(record, backupSummary) {
  * @param {ProgressSource} keptSource
  */
 export function needsSecondConfirmation(record, backupSummary, keptSource) {
-  const phoneSummary = summarizeRecord(record);
-  if (keptSource === 'phone') {
-    return hasHigherCount(backupSummary, phoneSummary);
-  }
-  return (
-    hasChangesSinceBackup(record) || hasHigherCount(phoneSummary, backupSummary)
-  );
+  return keptSource === 'phone'
+    ? !backupSummary.isOnPhone
+    : hasProgressOutsideBackup(record, backupSummary);
 }
 
-export function hasHigherCount(summary, otherSummary) {
+export function isBackupIdentical(record, backupSummary) {
   return (
-    summary.lessonCount > otherSummary.lessonCount ||
-    summary.reviewCount > otherSummary.reviewCount
+    backupSummary.isOnPhone === true &&
+    !hasProgressOutsideBackup(record, backupSummary)
   );
 }

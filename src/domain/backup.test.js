@@ -86,35 +86,66 @@ describe('selectNewerSource', () => {
 });
 
 describe('needsSecondConfirmation', () => {
-  test('is false for restoring over progress that is backed up', () => {
-    const summary = createSummary({lessonCount: 3});
-
-    expect(
-      needsSecondConfirmation(createLinkedRecord(), summary, 'backup'),
-    ).toBe(false);
+  const linkedRecord = createLinkedRecord();
+  const unlinkedRecord = {...linkedRecord, backupLink: null};
+  const containingSummary = createSummary({
+    containedChangeCount: linkedRecord.changeCount,
   });
 
-  test('is true for restoring over a change since the last backup', () => {
-    const record = {...createLinkedRecord(), changeCount: 99};
+  test.each([
+    ['linked', linkedRecord],
+    ['unlinked', unlinkedRecord],
+  ])(
+    'is false for restoring over %s progress that the backup contains',
+    (_description, record) => {
+      expect(needsSecondConfirmation(record, containingSummary, 'backup')).toBe(
+        false,
+      );
+    },
+  );
 
-    expect(needsSecondConfirmation(record, createSummary(), 'backup')).toBe(
+  test('is true for restoring over a change since the last backup', () => {
+    const record = {...linkedRecord, changeCount: 99};
+    const summary = createSummary({containedChangeCount: 99});
+
+    expect(needsSecondConfirmation(record, summary, 'backup')).toBe(true);
+  });
+
+  test('is true for restoring over a change since the comparison', () => {
+    const record = {...unlinkedRecord, changeCount: 99};
+
+    expect(needsSecondConfirmation(record, containingSummary, 'backup')).toBe(
       true,
     );
   });
 
-  test('is true for restoring a backup with fewer lessons', () => {
-    const summary = createSummary({lessonCount: 1});
+  test('is true for restoring a larger backup that lacks the phone’s progress', () => {
+    const summary = createSummary({
+      reviewCount: 40,
+      containedChangeCount: null,
+    });
 
-    expect(
-      needsSecondConfirmation(createLinkedRecord(), summary, 'backup'),
-    ).toBe(true);
+    expect(needsSecondConfirmation(linkedRecord, summary, 'backup')).toBe(true);
   });
 
-  test('is true for replacing a backup with more reviews', () => {
-    const summary = createSummary({reviewCount: 1});
+  test('is true for replacing a smaller backup that has progress of its own', () => {
+    const summary = createSummary({lessonCount: 1, isOnPhone: false});
 
-    expect(
-      needsSecondConfirmation(createLinkedRecord(), summary, 'phone'),
-    ).toBe(true);
+    expect(needsSecondConfirmation(linkedRecord, summary, 'phone')).toBe(true);
   });
+
+  test('is false for replacing a backup that the phone contains', () => {
+    const summary = createSummary({isOnPhone: true});
+
+    expect(needsSecondConfirmation(linkedRecord, summary, 'phone')).toBe(false);
+  });
+
+  test.each(['phone', 'backup'])(
+    'is true for keeping the %s when the comparison failed',
+    keptSource => {
+      expect(
+        needsSecondConfirmation(linkedRecord, createSummary(), keptSource),
+      ).toBe(true);
+    },
+  );
 });

@@ -1,11 +1,5 @@
 import pLimit from 'p-limit';
-import {
-  containsProgress,
-  hasHigherCount,
-  linkBackup,
-  summarizeBackup,
-  summarizeRecord,
-} from '../domain/backup';
+import {containsProgress, linkBackup, summarizeBackup} from '../domain/backup';
 import {hasProgress} from '../domain/learnerRecord';
 import {BackupError} from '../services/backupError';
 import {
@@ -29,13 +23,13 @@ export function createBackupSlice(context) {
   const {apiClient, logArchive} = services;
   const serialize = pLimit(1);
 
-  function runOperation(backupOperation, operate) {
+  function runOperation(backupOperation, runTransfer) {
     const session = captureSession(context);
     return serialize(async () => {
       set({backupOperation});
       try {
         session.assertCurrent();
-        return await operate(session);
+        return await runTransfer(session);
       } catch (error) {
         session.assertCurrent();
         if (error.code === 'backup_conflict') {
@@ -66,7 +60,10 @@ export function createBackupSlice(context) {
       .sendRequest(token => apiClient.uploadBackup(token, snapshot, revision))
       .catch(async error => {
         if (error.code === 'backup_conflict') {
-          error.details = await completeSummary(session, error.details);
+          // The server's summary has counts only, which cannot show a divergence.
+          error.details = await fetchSummary(session).catch(
+            () => error.details,
+          );
         }
         throw error;
       });
@@ -87,37 +84,45 @@ export function createBackupSlice(context) {
   }
 
   /** @returns {Promise<BackupSummary>} */
-  async function compareBackup(session) {
-    const backup = await downloadBackup(session);
-    const isOnPhone = await readSnapshot(get().record).then(
-      snapshot => containsProgress(snapshot, backup.snapshot),
-      () => false,
-    );
-    return {...summarizeBackup(backup), isOnPhone};
+  async function compareBackup(backup) {
+    const {record} = get();
+    // Unreadable logs must not prevent a restore.
+    const snapshot = await readSnapshot(record).catch(() => null);
+    const isContained =
+      snapshot !== null && containsProgress(backup.snapshot, snapshot);
+    return {
+      ...summarizeBackup(backup),
+      isOnPhone:
+        snapshot !== null && containsProgress(snapshot, backup.snapshot),
+      containedChangeCount: isContained ? record.changeCount : null,
+    };
   }
 
-  /** Adds `isOnPhone` to the server's `summary`, where it can be true and the download succeeds. */
-  async function completeSummary(session, summary) {
-    return hasHigherCount(summary, summarizeRecord(get().record))
-      ? summary
-      : compareBackup(session).catch(() => summary);
+  function fetchSummary(session) {
+    return downloadBackup(session).then(compareBackup);
   }
 
   async function replaceRecord(session, {revision, changeCount}) {
     const backup = await downloadBackup(session);
-    await get().updateRecord(record => {
-      session.assertCurrent();
-      const hasBackupChanged = revision && revision !== backup.revision;
-      if (hasBackupChanged || record.changeCount !== changeCount) {
-        throw new BackupError(
-          'backup_conflict',
-          'revision or changeCount changed after the confirmation',
-          summarizeBackup(backup),
-        );
-      }
-      const restoredRecord = applySnapshot(record, backup.snapshot);
-      return linkBackup(restoredRecord, backup, changeCount);
-    });
+    await get()
+      .updateRecord(record => {
+        session.assertCurrent();
+        const hasBackupChanged = revision && revision !== backup.revision;
+        if (hasBackupChanged || record.changeCount !== changeCount) {
+          throw new BackupError(
+            'backup_conflict',
+            `revision is ${backup.revision} and changeCount is ${record.changeCount}, expected ${revision} and ${changeCount}`,
+          );
+        }
+        const restoredRecord = applySnapshot(record, backup.snapshot);
+        return linkBackup(restoredRecord, backup, changeCount);
+      })
+      .catch(async error => {
+        if (error.code === 'backup_conflict') {
+          error.details = await compareBackup(backup);
+        }
+        throw error;
+      });
     set({backupNotice: null});
     await get().removeUnusedSegments();
     await get().applyCourseToRecord();
@@ -152,7 +157,7 @@ export function createBackupSlice(context) {
 
     /** @returns {Promise<BackupSummary>} Of a backup that this app can restore. */
     fetchBackupSummary() {
-      return runOperation('download', compareBackup);
+      return runOperation('download', fetchSummary);
     },
 
     /**
@@ -171,7 +176,7 @@ export function createBackupSlice(context) {
       startRestoreFollowUps();
     },
 
-    /** Gives up the log segments that cannot be read, so that backups can resume. */
+    /** Discards the log segments that cannot be read, so that backups can resume. */
     async discardUnreadableLogs() {
       const unreadableNames = await logArchive.listUnreadableSegmentNames(
         get().record,

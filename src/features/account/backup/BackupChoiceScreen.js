@@ -10,6 +10,7 @@ import StateView from '../../../components/StateView';
 import {spacing} from '../../../config/theme';
 import {
   hasChangesSinceBackup,
+  hasProgressOutsideBackup,
   needsSecondConfirmation,
   selectNewerSource,
   summarizeRecord,
@@ -99,6 +100,7 @@ export default function BackupChoiceScreen({navigation, route}) {
               summary={phoneSummary}
               warning={
                 hasChangesSinceBackup(record) &&
+                hasProgressOutsideBackup(record, summary) &&
                 'Has progress that was never backed up'
               }
               {...getRadioProps('phone')}

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 
 import Button from '../../../components/Button';
 import Notice from '../../../components/Notice';
+import {isBackupIdentical} from '../../../domain/backup';
 import {hasProgress} from '../../../domain/learnerRecord';
 import {useAppStore} from '../../../store/AppContext';
 import {describeError} from '../describeError';
@@ -13,6 +14,11 @@ export default function BackupNotice() {
   const navigation = useNavigation();
   const notice = useAppStore(state => state.backupNotice);
   const isPhoneEmpty = useAppStore(state => !hasProgress(state.record));
+  const isIdentical = useAppStore(
+    ({record, backupNotice}) =>
+      backupNotice?.kind === 'backup_found' &&
+      isBackupIdentical(record, backupNotice.summary),
+  );
   const isBusy = useAppStore(state => state.backupOperation !== null);
   const checkForBackup = useAppStore(state => state.checkForBackup);
   const dismissBackupNotice = useAppStore(state => state.dismissBackupNotice);
@@ -26,6 +32,15 @@ export default function BackupNotice() {
         text: `${formatProgressCounts(summary)}. ${formatLastBackup(summary.lastBackupAt, Date.now())}.`,
         actionLabel: 'Restore',
         onAction: () => startRestore(summary.revision),
+      };
+    }
+    if (isIdentical) {
+      return {
+        icon: 'cloud-check-outline',
+        title: 'Resume your backups',
+        text: 'Your backup has the same progress as this phone.',
+        actionLabel: 'Back up now',
+        onAction: () => startBackup(summary.revision),
       };
     }
     return {

@@ -66,6 +66,18 @@ test('a phone with progress compares before it restores', async () => {
   expect(screen.getByRole('radio', {name: /^This phone/})).toBeOnTheScreen();
 });
 
+test('a phone with the same progress as its backup resumes backups with one tap', async () => {
+  const progress = {doneLessonCount: 1};
+  const device = await signIn({record: progress, backup: progress});
+  expect(screen.getByText('Resume your backups')).toBeOnTheScreen();
+
+  await pressControl('Back up now');
+
+  expect(device.readRecord().backupLink.revision).toBe(
+    device.readBackup().revision,
+  );
+});
+
 test('a phone with progress and no backup is offered its first one', async () => {
   const device = await signIn({record: {doneLessonCount: 1}});
 

@@ -3,6 +3,7 @@ import {screen} from '@testing-library/react-native';
 import {CREDENTIALS} from '../../../../dev/testing/accountBuilders';
 import {renderAccountSettings} from '../../../../dev/testing/accountSteps';
 import {
+  createReviewLogs,
   createTestSnapshot,
   START_MS,
 } from '../../../../dev/testing/recordBuilders';
@@ -69,7 +70,8 @@ describe('Back up now', () => {
     await pressControl(BACK_UP_NOW);
     await pressControl('Back');
 
-    await advanceTime(5000);
+    // The upload is refused, and then the backup is downloaded for the comparison.
+    await advanceTime(10_000);
 
     expect(screen.queryByText(CHOICE_TITLE)).toBeNull();
     expect(screen.getByText('Your backup is different')).toBeOnTheScreen();
@@ -156,6 +158,40 @@ describe('a phone with 1 lesson and a backup with 10', () => {
 
     expect(screen.getByText('Nothing was replaced')).toBeOnTheScreen();
     expect(screen.getByText('2 lessons, 0 reviews')).toBeOnTheScreen();
+  });
+});
+
+describe('a phone and a backup with different reviews', () => {
+  const createLogs = (idPrefix, logCount) =>
+    createReviewLogs(logCount).map(log => ({...log, id: idPrefix + log.id}));
+
+  async function openConflict({phoneLogCount, backupLogCount}) {
+    const device = await renderAccountSettings({
+      record: {
+        doneLessonCount: 1,
+        recentLogs: createLogs('phone', phoneLogCount),
+      },
+      backup: {doneLessonCount: 1, logCount: backupLogCount},
+    });
+    await pressControl(BACK_UP_NOW);
+    return device;
+  }
+
+  test('replacing the smaller backup needs a second confirmation', async () => {
+    await openConflict({phoneLogCount: 40, backupLogCount: 30});
+    await pressControl(/^This phone/, 'radio');
+
+    await pressControl('Back up this phone');
+
+    expect(screen.getByText('Replace your backup?')).toBeOnTheScreen();
+  });
+
+  test('restoring a backup that contains the phone needs no second confirmation', async () => {
+    const device = await openConflict({phoneLogCount: 0, backupLogCount: 30});
+
+    await pressControl('Restore the backup');
+
+    expect(device.readRecord().recentLogs).toHaveLength(30);
   });
 });
 
