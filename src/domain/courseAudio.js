@@ -1,5 +1,6 @@
 import {getLessonWords} from './course';
 import {findNextLesson, listDoneLessons} from './lessonStatus';
+import {listLearnedSections, listSectionWords} from './wordSections';
 
 /** @typedef {import('./types').Utterance} Utterance */
 
@@ -32,27 +33,24 @@ export function sumAudioBytes(utterances) {
 }
 
 /**
- * Returns what the learner needs offline: the next lesson, the done lessons,
- * and the dialogues of the units that are started.
+ * Returns what the learner needs offline: the next lesson, the learned and the
+ * starred words, and the dialogues of the units that are started.
+ *
+ * @param {import('./course').Course} course
+ * @param {import('./types').LearnerRecord} record
  */
-export function listPrefetchUtterances(course, lessonProgress) {
-  const nextLesson = findNextLesson(course, lessonProgress);
-  const doneLessons = listDoneLessons(course, lessonProgress);
-  const lessons = nextLesson ? [nextLesson, ...doneLessons] : doneLessons;
+export function listPrefetchUtterances(course, record) {
+  const nextLesson = findNextLesson(course, record.lessonProgress);
+  const doneLessons = listDoneLessons(course, record.lessonProgress);
   const startedUnits = course.units.filter(unit =>
     doneLessons.some(lesson => lesson.unitId === unit.id),
   );
-  return [
-    ...lessons.flatMap(lesson => listLessonUtterances(course, lesson)),
-    ...listDialogueLines(startedUnits),
+  const words = [
+    ...(nextLesson ? getLessonWords(course, nextLesson) : []),
+    ...listSectionWords(listLearnedSections(course, record)),
+    ...course.words.filter(word => record.starredWordIds.includes(word.id)),
   ];
-}
-
-/** A starred word can belong to a locked lesson. */
-export function listStarredUtterances(course, starredWordIds) {
-  return listWordUtterances(
-    course.words.filter(word => starredWordIds.includes(word.id)),
-  );
+  return [...listWordUtterances(words), ...listDialogueLines(startedUnits)];
 }
 
 /**

@@ -8,12 +8,30 @@ import {getStrength, groupItemsByWordId} from './strength';
  * @property {import('./types').Word[]} words
  */
 
-/** @returns {WordSection[]} One for each done lesson, the latest completion first. */
-export function listLearnedSections(course, lessonProgress) {
-  return listDoneLessons(course, lessonProgress).map(lesson => ({
+/**
+ * Returns a section for each done lesson, the latest completion first. Learned
+ * words that a content update has moved to an unfinished lesson follow.
+ *
+ * @param {import('./course').Course} course
+ * @param {Pick<import('./types').LearnerRecord, 'lessonProgress' | 'reviewItems'>} record
+ * @returns {WordSection[]}
+ */
+export function listLearnedSections(course, {lessonProgress, reviewItems}) {
+  const createSection = lesson => ({
     title: `Lesson ${lesson.order} · ${lesson.title}`,
     words: getLessonWords(course, lesson),
-  }));
+  });
+  const doneLessons = listDoneLessons(course, lessonProgress);
+  const unfinishedLessons = course.lessons.filter(
+    lesson => !doneLessons.includes(lesson),
+  );
+  const learnedWordIds = new Set(reviewItems.map(item => item.wordId));
+  return [
+    ...doneLessons.map(createSection),
+    ...filterSections(unfinishedLessons.map(createSection), word =>
+      learnedWordIds.has(word.id),
+    ),
+  ];
 }
 
 /** @returns {WordSection[]} One for each lesson of `unit`, whatever its status. */

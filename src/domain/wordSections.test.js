@@ -10,15 +10,29 @@ import {
 const course = createCourse(createFakeManifest());
 
 test('listLearnedSections orders by completion, not by course order', () => {
-  const sections = listLearnedSections(course, [
-    {lessonId: 'saying-hello', completedAt: '2027-03-10T09:00:00.000Z'},
-    {lessonId: 'being-polite', completedAt: '2027-03-09T09:00:00.000Z'},
-  ]);
+  const sections = listLearnedSections(course, {
+    reviewItems: [],
+    lessonProgress: [
+      {lessonId: 'saying-hello', completedAt: '2027-03-10T09:00:00.000Z'},
+      {lessonId: 'being-polite', completedAt: '2027-03-09T09:00:00.000Z'},
+    ],
+  });
 
   expect(sections.map(section => section.title)).toEqual([
     'Lesson 1 · Saying hello',
     'Lesson 2 · Being polite',
   ]);
+});
+
+test('listLearnedSections lists a learned word of an unfinished lesson last', () => {
+  const sections = listLearnedSections(course, {
+    lessonProgress: [
+      {lessonId: 'saying-hello', completedAt: '2027-03-10T09:00:00.000Z'},
+    ],
+    reviewItems: [createReviewItem({wordId: 'tea'})],
+  });
+
+  expect(sections.slice(1)).toMatchObject([{words: [{id: 'tea'}]}]);
 });
 
 test('listStarredSections groups by unit in course order', () => {

@@ -1,7 +1,6 @@
 import {
   listCourseUtterances,
   listPrefetchUtterances,
-  listStarredUtterances,
 } from '../domain/courseAudio';
 import {logBackgroundError} from './logBackgroundError';
 
@@ -37,10 +36,9 @@ export function createDownloadSlice({set, get, services}) {
     async prefetchAudio() {
       const {course, record, downloadAudio} = get();
       if (course) {
-        await downloadAudio([
-          ...listPrefetchUtterances(course, record.lessonProgress),
-          ...listStarredUtterances(course, record.starredWordIds),
-        ]).catch(logBackgroundError);
+        await downloadAudio(listPrefetchUtterances(course, record)).catch(
+          logBackgroundError,
+        );
       }
     },
 

@@ -11,14 +11,19 @@ import ListRow from '../../components/ListRow';
 import SectionLabel from '../../components/SectionLabel';
 import {spacing} from '../../config/theme';
 import {listDoneLessons} from '../../domain/lessonStatus';
+import {listLearnedSections, listSectionWords} from '../../domain/wordSections';
 import {useAppStore} from '../../store/AppContext';
+import useFocusedStore from '../../store/useFocusedStore';
 
 export default function PracticeLinks() {
   const {navigate} = useNavigation();
   const course = useAppStore(state => state.course);
   const lessonProgress = useAppStore(state => state.record.lessonProgress);
+  const reviewItems = useFocusedStore(state => state.record.reviewItems);
   const doneLessons = listDoneLessons(course, lessonProgress);
-  const wordCount = doneLessons.flatMap(lesson => lesson.wordIds).length;
+  const wordCount = listSectionWords(
+    listLearnedSections(course, {lessonProgress, reviewItems}),
+  ).length;
 
   return (
     <>
