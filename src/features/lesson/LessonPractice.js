@@ -23,7 +23,7 @@ export default function LessonPractice({course, lesson, step, advanceStep}) {
   const navigation = useNavigation();
   const speakerForm = useAppStore(state => state.record.settings.speakerForm);
   const [isSilent, setIsSilent] = useState(false);
-  // The form that the learner left selected on a Present card is the one practised.
+  // The listener's form that the learner left selected on a Present card is the one practised.
   const [formsByWordId, setFormsByWordId] = useState(new Map());
   useKeepAwake();
 
@@ -33,7 +33,9 @@ export default function LessonPractice({course, lesson, step, advanceStep}) {
   const finishCheck = isCorrect => advanceStep({isMissed: !isCorrect});
 
   function selectForm(selectedForm) {
-    setFormsByWordId(new Map(formsByWordId).set(word.id, selectedForm));
+    if (selectedForm.dependsOn === 'listener') {
+      setFormsByWordId(new Map(formsByWordId).set(word.id, selectedForm));
+    }
   }
 
   function skipSpeaking() {

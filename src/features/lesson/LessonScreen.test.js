@@ -40,6 +40,15 @@ test('the chosen speaker form is stored and presented', async () => {
   expect(screen.getByText('asfa')).toBeOnTheScreen();
 });
 
+test('hearing the other speaker form does not replace the learner’s own', async () => {
+  await openLesson('sorry', {record: {settings: {speakerForm: 'woman'}}});
+  await pressControl('said by a man', 'radio');
+
+  await pressControl('Say it');
+
+  expect(screen.getByText('asfa')).toBeOnTheScreen();
+});
+
 test('a listening check names the word in no text or label', async () => {
   await openLesson('hello');
 
