@@ -67,6 +67,8 @@ export function createRecordingLibrary({fileSystem}) {
    * @returns {Promise<Recording[]>} Every recording, the new one last.
    */
   async function saveRecording({uri, durationMs, levels}, subject) {
+    // An unreadable index rejects here, before the import can leave an orphan file.
+    await serialize(loadRecordings);
     const id = nanoid();
     const filePath = `${RECORDING_DIRECTORY}/${id}.m4a`;
     await fileSystem.importFile(uri, filePath);

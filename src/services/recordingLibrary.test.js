@@ -35,6 +35,15 @@ test('saveRecording refuses an empty file and keeps the earlier recording', asyn
   expect(await library.loadRecordings()).toEqual(recordings);
 });
 
+test('saveRecording leaves no file when the index is unreadable', async () => {
+  const {fileSystem, saveFile} = createLibrary();
+  await fileSystem.writeText(INDEX_PATH, '{');
+
+  await saveFile(100).catch(() => {});
+
+  expect(fileSystem.listPaths()).toEqual([INDEX_PATH]);
+});
+
 test('saveRecording does not overwrite an unreadable index', async () => {
   const {fileSystem, saveFile} = createLibrary();
   await fileSystem.writeText(INDEX_PATH, '{"schemaVersion":2}');

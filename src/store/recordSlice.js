@@ -132,6 +132,10 @@ export function createRecordSlice({set, get, adapters, services}) {
         });
       });
       await get().rescheduleReminders();
+      // A launch that stopped at an unreadable record has not fetched the course.
+      if (get().course === null) {
+        get().refreshCourse();
+      }
     },
   };
 }

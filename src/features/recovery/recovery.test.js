@@ -56,6 +56,20 @@ test('"Start over" leads to Welcome after a confirmation', async () => {
   ).toBeOnTheScreen();
 });
 
+test('"Start over" fetches the course when none is cached', async () => {
+  const device = createTestDevice({
+    adapters: {storage: createFakeStorage({[RECORD_KEY]: TRUNCATED_RECORD})},
+  });
+  device.setOffline(true);
+  await launchApp(device);
+  await pressControl('Start over');
+  await pressControl('Delete and start over');
+
+  await pressControl('Start learning');
+
+  expect(screen.getByRole('button', {name: 'Try again'})).toBeOnTheScreen();
+});
+
 test('a failed write shows a banner until its retry succeeds', async () => {
   const {adapters} = await renderApp({record: null});
   adapters.storage.setWriteError(new Error('disk is full'));
