@@ -60,16 +60,16 @@ function SafeAreaOverride({insets, children}) {
 
 function AppContent() {
   const launchStatus = useAppStore(state => state.launchStatus);
-  const launch = useAppStore(state => state.launch);
+  const loadStoredState = useAppStore(state => state.loadStoredState);
   const subscribeToDevice = useAppStore(state => state.subscribeToDevice);
   const [hasFonts, fontError] = useFonts(fontSources);
   const isLoading = launchStatus === 'loading' || !(hasFonts || fontError);
 
   useEffect(() => {
     if (launchStatus === 'loading') {
-      launch();
+      loadStoredState();
     }
-  }, [launch, launchStatus]);
+  }, [loadStoredState, launchStatus]);
 
   useEffect(() => subscribeToDevice(), [subscribeToDevice]);
 

@@ -52,7 +52,7 @@ export async function flushTasks() {
 /** Launches the store alone on `device`. A second call is a relaunch. Returns its `getState`. */
 export async function launchStore(device) {
   const {getState} = createAppStore(device.adapters);
-  getState().launch();
+  getState().loadStoredState();
   getState().subscribeToDevice();
   await flushTasks();
   return getState;

@@ -1,3 +1,4 @@
+import {isLearnerClip} from '../domain/audioClip';
 import {useAudioPlayback, usePlaybackStatus} from '../store/useAudioPlayback';
 import WaveformRow from './WaveformRow';
 
@@ -10,7 +11,7 @@ import WaveformRow from './WaveformRow';
 export default function ClipWaveform({clip, ...rowProps}) {
   const status = usePlaybackStatus(clip);
   const {playClips} = useAudioPlayback();
-  const isOwnRecording = clip.speakerName === null;
+  const isOwnRecording = isLearnerClip(clip);
   return (
     <WaveformRow
       title={clip.speakerName ?? 'You'}

@@ -16,7 +16,6 @@ import Overlay from './Overlay';
  * @param {string} [props.icon]
  * @param {import('../config/theme').Tone} [props.tone] Colors the icon's tile.
  * @param {React.ReactNode} [props.actions] Buttons, above the cancel button.
- * @param {string} [props.cancelLabel]
  * @param {() => void} props.onClose
  * @param {React.ReactNode} [props.children] Shown between text and actions.
  */
@@ -27,7 +26,6 @@ export default function Dialog({
   icon,
   tone = 'info',
   actions,
-  cancelLabel = 'Cancel',
   onClose,
   children,
 }) {
@@ -54,7 +52,7 @@ export default function Dialog({
           {children}
           <View style={styles.actions}>
             {actions}
-            <Button kind="secondary" label={cancelLabel} onPress={onClose} />
+            <Button kind="secondary" label="Cancel" onPress={onClose} />
           </View>
         </ScrollView>
       </View>

@@ -15,18 +15,14 @@ export function useMessageTop() {
  * @param {object} props
  * @param {React.ReactNode} [props.header]
  * @param {React.ReactNode} [props.footer]
- * @param {import('../config/theme').Tone} [props.footerTone] Tints the footer.
  * @param {'scroll' | 'fixed' | 'list'} [props.body] `list` adds no padding, for
  *   a virtualized list styled with useListContentStyle.
- * @param {object} [props.contentStyle]
  * @param {React.Ref<ScrollView>} [props.scrollRef]
  */
 export default function Screen({
   header,
   footer,
-  footerTone,
   body = 'scroll',
-  contentStyle,
   scrollRef,
   children,
 }) {
@@ -35,7 +31,6 @@ export default function Screen({
   const paddedStyle = [
     styles.content,
     {paddingBottom: footer ? spacing.sm : insets.bottom + spacing.lg},
-    contentStyle,
   ];
 
   return (
@@ -69,7 +64,7 @@ export default function Screen({
           {children}
         </View>
       )}
-      {footer && <ScreenFooter tone={footerTone}>{footer}</ScreenFooter>}
+      {footer && <ScreenFooter>{footer}</ScreenFooter>}
     </KeyboardAvoidingView>
   );
 }

@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 
 import {useTheme} from '../config/theme';
-import resampleLevels from './resampleLevels';
+import {resampleLevels} from '../domain/resampleLevels';
 
 const BAR_WIDTH = 4;
 

@@ -39,6 +39,11 @@ export function isCourseClip(clip) {
   return clip.utterance !== undefined;
 }
 
+/** @param {AudioClip} clip */
+export function isLearnerClip(clip) {
+  return clip.speakerName === null;
+}
+
 /** Returns the family recording of `utterance` when there is one, else its course clip. */
 export function selectReferenceClip(recordings, utterance) {
   const familyRecording = findFamilyRecording(recordings, utterance);

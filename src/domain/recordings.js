@@ -1,3 +1,5 @@
+import {resampleLevels} from './resampleLevels';
+
 /** @typedef {import('./types').Recording} Recording */
 
 export const MAXIMUM_RECORDING_MS = 5000;
@@ -48,11 +50,8 @@ export function addRecording(recordings, newRecording) {
 
 /** Reduces recorder levels to at most 24 integers, of which the loudest is 100. */
 export function computePeaks(levels) {
-  const maximumLevel = Math.max(...levels, Number.EPSILON);
   const peakCount = Math.min(levels.length, PEAK_COUNT);
-  const getBoundary = index => Math.floor((index * levels.length) / peakCount);
-  return Array.from({length: peakCount}, (_, index) => {
-    const bucket = levels.slice(getBoundary(index), getBoundary(index + 1));
-    return Math.round((100 * Math.max(...bucket)) / maximumLevel);
-  });
+  return resampleLevels(levels, peakCount).map(level =>
+    Math.round(100 * level),
+  );
 }

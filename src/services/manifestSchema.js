@@ -68,19 +68,40 @@ const unit = z.object({
   dialogue: dialogue.nullable(),
 });
 
-/** Checks that each child is listed exactly once, by the parent that it names. */
-function hasMatchingReferences(parents, childIdsKey, children, parentIdKey) {
-  const listedPairs = parents.flatMap(parent =>
-    parent[childIdsKey].map(childId => [childId, parent.id]),
-  );
-  const parentIdByChildId = new Map(listedPairs);
-  return (
-    listedPairs.length === children.length &&
-    new Set(children.map(child => child.id)).size === children.length &&
-    children.every(
-      child => parentIdByChildId.get(child.id) === child[parentIdKey],
-    )
-  );
+/** Returns the id of a child that is not listed exactly once by the parent that it names, if any. */
+function findMismatchedId(parents, childIdsKey, children, parentIdKey) {
+  const parentIdByChildId = new Map();
+  for (const parent of parents) {
+    for (const childId of parent[childIdsKey]) {
+      if (parentIdByChildId.has(childId)) {
+        return childId;
+      }
+      parentIdByChildId.set(childId, parent.id);
+    }
+  }
+  for (const child of children) {
+    if (parentIdByChildId.get(child.id) !== child[parentIdKey]) {
+      return child.id;
+    }
+    parentIdByChildId.delete(child.id);
+  }
+  const [missingChildId] = parentIdByChildId.keys();
+  return missingChildId;
+}
+
+function checkReferences({units, lessons, words}, context) {
+  const lessonId = findMismatchedId(units, 'lessonIds', lessons, 'unitId');
+  if (lessonId !== undefined) {
+    context.addIssue(
+      `lesson "${lessonId}": unit.lessonIds does not match lesson.unitId`,
+    );
+  }
+  const wordId = findMismatchedId(lessons, 'wordIds', words, 'lessonId');
+  if (wordId !== undefined) {
+    context.addIssue(
+      `word "${wordId}": lesson.wordIds does not match word.lessonId`,
+    );
+  }
 }
 
 export const manifestSchema = z
@@ -90,13 +111,4 @@ export const manifestSchema = z
     lessons: z.array(lesson),
     words: z.array(word),
   })
-  .refine(
-    ({units, lessons}) =>
-      hasMatchingReferences(units, 'lessonIds', lessons, 'unitId'),
-    'unit.lessonIds does not match lesson.unitId',
-  )
-  .refine(
-    ({lessons, words}) =>
-      hasMatchingReferences(lessons, 'wordIds', words, 'lessonId'),
-    'lesson.wordIds does not match word.lessonId',
-  );
+  .superRefine(checkReferences);

@@ -51,7 +51,7 @@ export function createAccountSlice(context) {
   }
 
   return {
-    /** Rises at each sign-in, sign-out and reset. */
+    /** Increments at each sign-in, sign-out and reset. */
     sessionNumber: 0,
     /** The record names an account, but its token is missing or was refused. */
     isSessionExpired: false,

@@ -8,10 +8,9 @@ import {ApiError} from '../services/apiError';
  */
 export function captureSession({get, adapters}) {
   const {sessionNumber} = get();
-  const isCurrent = () => get().sessionNumber === sessionNumber;
 
   function assertCurrent() {
-    if (!isCurrent()) {
+    if (get().sessionNumber !== sessionNumber) {
       throw new ApiError({
         code: 'canceled',
         message: `session ${sessionNumber} has ended`,
@@ -49,5 +48,5 @@ export function captureSession({get, adapters}) {
     }
   }
 
-  return {isCurrent, assertCurrent, sendRequest};
+  return {assertCurrent, sendRequest};
 }

@@ -52,7 +52,7 @@ export function createCourseSlice({set, get, services}) {
           return;
         }
         const course = createCourse(entry.manifest);
-        // Replaced clips go at launch, when no lesson or review can be using them.
+        // Replaced clips are deleted at launch, when no lesson or review can be using them.
         await audioCache
           .removeUnused(listCourseUtterances(course))
           .catch(logBackgroundError);

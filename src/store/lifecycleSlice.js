@@ -51,8 +51,8 @@ export function createLifecycleSlice({set, get, adapters, services}) {
     isConnected: true,
     isMetered: true,
 
-    /** Loads the stored state. It can be called again after a failure. */
-    async launch() {
+    /** Launches the app. It can be called again after a failure. */
+    async loadStoredState() {
       await get().loadCachedCourse();
       try {
         await get().loadRecord();

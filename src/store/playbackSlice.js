@@ -1,3 +1,5 @@
+import {isLearnerClip} from '../domain/audioClip';
+
 /** @typedef {import('../domain/audioClip').AudioClip} AudioClip */
 
 /**
@@ -16,7 +18,6 @@ export function createPlaybackSlice({set, get, adapters, services}) {
         set({playback: status && {clipId: clip.id, status}});
       }
     };
-    const isOwnRecording = clip.speakerName === null;
     reportStatus('playing');
     try {
       const uri = clip.utterance
@@ -26,7 +27,7 @@ export function createPlaybackSlice({set, get, adapters, services}) {
         return 'stopped';
       }
       const outcome = await audioPlayer.play(uri, {
-        rate: isOwnRecording ? 1 : get().record.settings.playbackRate,
+        rate: isLearnerClip(clip) ? 1 : get().record.settings.playbackRate,
       });
       reportStatus(null);
       return outcome;

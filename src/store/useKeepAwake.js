@@ -3,13 +3,16 @@ import {useCallback} from 'react';
 
 import {useAdapters} from './AppContext';
 
-/** Keeps the display on while the calling screen has focus. */
-export default function useKeepAwake() {
+/** Keeps the display on while the calling screen has focus and `isEnabled` is true. */
+export default function useKeepAwake(isEnabled = true) {
   const {keepAwake} = useAdapters();
   useFocusEffect(
     useCallback(() => {
+      if (!isEnabled) {
+        return undefined;
+      }
       keepAwake.activate();
       return () => keepAwake.deactivate();
-    }, [keepAwake]),
+    }, [isEnabled, keepAwake]),
   );
 }

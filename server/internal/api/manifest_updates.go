@@ -39,7 +39,7 @@ func createManifestUpdateSender(ctx context.Context, manifests *manifestWatcher)
 			defer cancel()
 			readUntilDisconnect(connection)
 		}()
-		// An error means that the client is gone. It reconnects by itself.
+		// An error means that the client has disconnected. It reconnects by itself.
 		_ = sendManifestVersions(ctx, connection, manifests)
 	}
 }

@@ -3,7 +3,6 @@ package api
 import (
 	"context"
 	"crypto/sha256"
-	"errors"
 	"fmt"
 	"io/fs"
 	"log/slog"
@@ -109,7 +108,7 @@ func parseManifest(body []byte) (*loadedManifest, error) {
 		return nil, err
 	}
 	if manifest.Version < 1 {
-		return nil, errors.New("version is missing or below 1")
+		return nil, fmt.Errorf("version is %d, expected at least 1", manifest.Version)
 	}
 	digest := sha256.Sum256(body)
 	return &loadedManifest{

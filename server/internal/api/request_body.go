@@ -91,7 +91,7 @@ func respondWithLingeringClose(c fiber.Ctx) {
 	c.RequestCtx().HijackSetNoResponse(true)
 	c.RequestCtx().Hijack(func(connection net.Conn) {
 		defer connection.Close()
-		// A failure here means that the client is gone, and there is nobody to report it to.
+		// A failure here means that the client has disconnected, so no response can report it.
 		_ = connection.SetDeadline(time.Now().Add(lingerTimeout))
 		_, _ = response.WriteTo(connection)
 		_, _ = io.Copy(io.Discard, connection)

@@ -39,14 +39,14 @@ export default function FlashcardRound({
     setFlippedIndex(isFlipped ? null : cardIndex);
   }
 
-  function moveBy(offset) {
+  function moveCardIndex(offset) {
     setCardIndex(cardIndex + offset);
     setFlippedIndex(null);
   }
 
   /** A transition renders the next card in slices, between frames. */
   function handleSwipe(offset) {
-    startTransition(() => moveBy(offset));
+    startTransition(() => moveCardIndex(offset));
   }
 
   if (cardIndex === cards.length) {
@@ -83,7 +83,7 @@ export default function FlashcardRound({
             icon="chevron-left"
             aria-label="Previous card"
             disabled={cardIndex === 0}
-            onPress={() => moveBy(-1)}
+            onPress={() => moveCardIndex(-1)}
             style={styles.arrowButton}
           />
           <Button label="Flip" onPress={flipCard} style={styles.flipButton} />
@@ -91,7 +91,7 @@ export default function FlashcardRound({
             kind="secondary"
             icon="chevron-right"
             aria-label="Next card"
-            onPress={() => moveBy(1)}
+            onPress={() => moveCardIndex(1)}
             style={styles.arrowButton}
           />
         </View>

@@ -3,11 +3,12 @@ import {useEffect} from 'react';
 
 import {createCourseClip} from '../../domain/audioClip';
 import {GAP_DURATION_MS} from '../../domain/handsFree';
-import {useAdapters, useAppStore} from '../../store/AppContext';
+import {useAppStore} from '../../store/AppContext';
 import {
   useAudioPlayback,
   usePlaybackStatus,
 } from '../../store/useAudioPlayback';
+import useKeepAwake from '../../store/useKeepAwake';
 
 /** By playback outcome. Only the "Course voice" button stops a running session's clip. */
 const PAUSE_REASONS = {
@@ -34,7 +35,6 @@ export default function useHandsFreePlayback({
   clip,
   repeatDurationMs,
 }) {
-  const {keepAwake} = useAdapters();
   const {playClips, stopPlayback} = useAudioPlayback();
   const isForeground = useAppStore(appState => appState.isForeground);
   const isVisible = useIsFocused() && isForeground;
@@ -57,13 +57,7 @@ export default function useHandsFreePlayback({
     }
   }, [isVisible, dispatch]);
 
-  useEffect(() => {
-    if (!isRunning) {
-      return undefined;
-    }
-    keepAwake.activate();
-    return () => keepAwake.deactivate();
-  }, [isRunning, keepAwake]);
+  useKeepAwake(isRunning);
 
   useEffect(() => {
     if (!isRunning) {

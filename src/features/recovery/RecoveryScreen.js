@@ -22,7 +22,7 @@ const MESSAGES = {
 /** Replaces the app while the stored record cannot be read. */
 export default function RecoveryScreen() {
   const launchStatus = useAppStore(state => state.launchStatus);
-  const launch = useAppStore(state => state.launch);
+  const loadStoredState = useAppStore(state => state.loadStoredState);
   const resetAllProgress = useAppStore(state => state.resetAllProgress);
   const [isConfirming, setIsConfirming] = useState(false);
 
@@ -30,7 +30,7 @@ export default function RecoveryScreen() {
     <Screen
       footer={
         <>
-          <Button label="Try again" onPress={launch} />
+          <Button label="Try again" onPress={loadStoredState} />
           <Button
             kind="dangerText"
             label="Start over"

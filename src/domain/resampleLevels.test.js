@@ -1,4 +1,4 @@
-import resampleLevels from './resampleLevels';
+import {resampleLevels} from './resampleLevels';
 
 test('resampleLevels scales levels to their own maximum', () => {
   expect(resampleLevels([10, 20, 40], 3)).toEqual([0.25, 0.5, 1]);

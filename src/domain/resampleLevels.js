@@ -5,7 +5,7 @@
  * @param {number} barCount
  * @param {number} [minimumPeakLevel] Replaces a highest level that is below it.
  */
-export default function resampleLevels(levels, barCount, minimumPeakLevel = 0) {
+export function resampleLevels(levels, barCount, minimumPeakLevel = 0) {
   const maxLevel = Math.max(minimumPeakLevel, ...levels);
   return Array.from({length: barCount}, (_, barIndex) => {
     const start = Math.floor((barIndex * levels.length) / barCount);
