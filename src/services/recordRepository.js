@@ -2,6 +2,7 @@ import {nanoid} from 'nanoid/non-secure';
 import {applyGradeEntry} from '../domain/reviewProgress';
 import {JOURNAL_FORMAT, RECORD_FORMAT} from './recordFormats';
 import {parseStoredValue} from './storedFormat';
+import {stringifyRecord} from './stringifyRecord';
 
 /**
  * @typedef {import('../domain/types').GradeEntry} GradeEntry
@@ -46,7 +47,7 @@ export function createRecordRepository({storage}) {
   /** @returns {Promise<LearnerRecord>} The record as stored. */
   async function saveRecord(record) {
     const storedRecord = {...record, journalId: nanoid()};
-    await storage.setItem(RECORD_KEY, JSON.stringify(storedRecord));
+    await storage.setItem(RECORD_KEY, stringifyRecord(storedRecord));
     journalEntries = [];
     return storedRecord;
   }

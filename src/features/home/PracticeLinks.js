@@ -19,22 +19,12 @@ export default function PracticeLinks() {
   const {navigate} = useNavigation();
   const course = useAppStore(state => state.course);
   const lessonProgress = useAppStore(state => state.record.lessonProgress);
-  const reviewItems = useFocusedStore(state => state.record.reviewItems);
   const doneLessons = listDoneLessons(course, lessonProgress);
-  const wordCount = listSectionWords(
-    listLearnedSections(course, {lessonProgress, reviewItems}),
-  ).length;
 
   return (
     <>
       <ButtonRow>
-        <LinkTile
-          icon="format-list-bulleted"
-          fill="cyan"
-          title="Word list"
-          caption={formatCount(wordCount, 'word')}
-          onPress={() => navigate('WordList')}
-        />
+        <WordListTile />
         <LinkTile
           icon="cards-outline"
           fill="gold"
@@ -84,6 +74,23 @@ export default function PracticeLinks() {
         />
       </ListGroup>
     </>
+  );
+}
+
+/** Its own component, so that a change of the review items renders no other link. */
+function WordListTile() {
+  const {navigate} = useNavigation();
+  const course = useAppStore(state => state.course);
+  const record = useFocusedStore(state => state.record);
+  const words = listSectionWords(listLearnedSections(course, record));
+  return (
+    <LinkTile
+      icon="format-list-bulleted"
+      fill="cyan"
+      title="Word list"
+      caption={formatCount(words.length, 'word')}
+      onPress={() => navigate('WordList')}
+    />
   );
 }
 

@@ -16,10 +16,6 @@ function SituationMenu() {
   const {navigate} = useNavigation();
   const contentStyle = useListContentStyle();
   const course = useAppStore(state => state.course);
-  const starredWordIds = useAppStore(state => state.record.starredWordIds);
-  const starCount = starredWordIds.filter(id =>
-    course.wordsById.has(id),
-  ).length;
 
   return (
     <ScrollView
@@ -27,18 +23,7 @@ function SituationMenu() {
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[contentStyle, styles.content]}>
       <ListGroup>
-        <ListRow
-          chevron
-          leading={<IconTile icon="star" fill="selected" size={44} />}
-          title="Starred"
-          titleVariant="bodyStrong"
-          subtitle={
-            starCount === 0
-              ? 'Keep your phrases to hand'
-              : formatCount(starCount, 'phrase')
-          }
-          onPress={() => navigate('StarredPhrases')}
-        />
+        <StarredRow />
       </ListGroup>
       <SectionLabel>Situations</SectionLabel>
       <View style={styles.grid}>
@@ -52,6 +37,29 @@ function SituationMenu() {
         ))}
       </View>
     </ScrollView>
+  );
+}
+
+/** Its own component, so that a star in the search results renders no tile. */
+function StarredRow() {
+  const {navigate} = useNavigation();
+  const starCount = useAppStore(
+    ({course, record}) =>
+      record.starredWordIds.filter(id => course.wordsById.has(id)).length,
+  );
+  return (
+    <ListRow
+      chevron
+      leading={<IconTile icon="star" fill="selected" size={44} />}
+      title="Starred"
+      titleVariant="bodyStrong"
+      subtitle={
+        starCount === 0
+          ? 'Keep your phrases to hand'
+          : formatCount(starCount, 'phrase')
+      }
+      onPress={() => navigate('StarredPhrases')}
+    />
   );
 }
 
