@@ -91,6 +91,22 @@ test('a conflict, and the account’s dialogs', async ({
   await captureScreen('settings-backup-failed');
 });
 
+test('a backup with the same progress', async ({
+  app,
+  page,
+  request,
+  backend,
+  captureScreen,
+}) => {
+  const progress = {doneLessonCount: 1};
+  await app.open({progress});
+  await openSignIn(page);
+  const {credentials} = await seedAccount(request, backend, progress);
+  await submitSignIn(page, credentials);
+  await expect(page.getByText('Resume your backups')).toBeVisible();
+  await captureScreen('home-backup-identical');
+});
+
 test('an expired session and a missing log segment', async ({
   app,
   page,

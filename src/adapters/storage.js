@@ -24,7 +24,7 @@ export function createStorage() {
     return value;
   }
 
-  /** iOS does not repeat a failed write of its index, unless a short value changes. */
+  /** iOS does not repeat a failed write of its index, but writing any short value does. */
   async function setItem(key, value) {
     try {
       await AsyncStorage.setItem(key, value.padEnd(MINIMUM_VALUE_LENGTH));

@@ -3,6 +3,7 @@ import {Pressable} from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import {durations} from '../config/theme';
+import {useIsPreloaded} from '../store/PreloadContext';
 import useMotionDuration from './useMotionDuration';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
@@ -24,6 +25,7 @@ export default function AppPressable({
   ...pressableProps
 }) {
   const [isPressed, setIsPressed] = useState(false);
+  const isPreloaded = useIsPreloaded();
   const releaseDurationMs = useMotionDuration(durations.press);
   const pressedStyle = {opacity: 0.75, transform: [{scale: pressedScale}]};
   const transitionStyle = {
@@ -37,6 +39,8 @@ export default function AppPressable({
   return (
     <Container
       role={role}
+      // Android's keyboard focus ignores the `pointerEvents` of a Layer.
+      tabIndex={isPreloaded ? -1 : undefined}
       onPressIn={() => setIsPressed(true)}
       onPressOut={() => setIsPressed(false)}
       style={[style, animated && transitionStyle, isPressed && pressedStyle]}

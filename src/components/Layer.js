@@ -5,7 +5,7 @@ import {StyleSheet, View} from 'react-native';
  * that showing it costs only a change of opacity.
  * @param {object} props
  * @param {boolean} props.isVisible
- * @param {boolean} props.isActive Receives touches, focus and the screen reader.
+ * @param {boolean} props.isActive Receives touches and the screen reader.
  *   Changing it is slower, so pass a deferred value.
  */
 export default function Layer({isVisible, isActive, style, children}) {

@@ -28,6 +28,10 @@ export default function SearchLayers({search, results, children}) {
         style={{backgroundColor: colors.background}}>
         {(hasQuery || search.isPrepared) && results}
       </Layer>
+      {/* Absorbs touches while the visible layer is not yet the active one. */}
+      {hasQuery !== areResultsActive && (
+        <View collapsable={false} style={StyleSheet.absoluteFill} />
+      )}
     </View>
   );
 }

@@ -49,7 +49,7 @@ export default function SearchResults({query, words, renderWord, emptyView}) {
               words={words.slice(0, IMMEDIATE_ROW_COUNT)}
               renderWord={renderWord}
             />
-            {words.length > IMMEDIATE_ROW_COUNT && (
+            {query !== '' && words.length > IMMEDIATE_ROW_COUNT && (
               <Deferred>
                 <Divider />
                 <Rows

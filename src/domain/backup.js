@@ -1,3 +1,4 @@
+import {getDayActivity} from './activity';
 import {countReviewLogs, hasProgress} from './learnerRecord';
 import {getLocalDate} from './time';
 
@@ -18,8 +19,8 @@ import {getLocalDate} from './time';
  *
  * @typedef {object} BackupComparison
  * @property {boolean} isOnPhone The phone has all of the backup's progress.
- * @property {number | null} containedChangeCount The record's `changeCount` at
- *   the comparison, if the backup has all of the phone's progress.
+ * @property {boolean} containsPhone The backup has all of the phone's progress.
+ * @property {number} comparedChangeCount The record's `changeCount` at the comparison.
  */
 
 /** @typedef {ProgressSummary & {revision: string} & Partial<BackupComparison>} BackupSummary */
@@ -85,10 +86,18 @@ export function summarizeBackup({snapshot, revision, lastBackupAt}) {
   };
 }
 
-/** Returns whether `snapshot` has every lesson completion, log and star of `otherSnapshot`. */
+/** Returns whether `snapshot` has every lesson completion, log, session and star of `otherSnapshot`. */
 export function containsProgress(snapshot, otherSnapshot) {
   const progressKeys = new Set(listProgressKeys(snapshot));
-  return listProgressKeys(otherSnapshot).every(key => progressKeys.has(key));
+  // A repeated lesson extends the streak, and changes nothing but `sessionCount`.
+  const hasEverySession = Object.entries(otherSnapshot.dailyActivity).every(
+    ([date, {sessionCount}]) =>
+      getDayActivity(snapshot.dailyActivity, date).sessionCount >= sessionCount,
+  );
+  return (
+    hasEverySession &&
+    listProgressKeys(otherSnapshot).every(key => progressKeys.has(key))
+  );
 }
 
 function listProgressKeys({lessonProgress, reviewLogs, starredWordIds}) {
@@ -123,7 +132,9 @@ export function hasProgressOutsideBackup(record, backupSummary) {
   // The comparison does not detect a removed star or a reset word, but the link does.
   const hasLinkedChanges =
     record.backupLink !== null && hasChangesSinceBackup(record);
-  const isContained = backupSummary.containedChangeCount === record.changeCount;
+  const isContained =
+    backupSummary.containsPhone &&
+    backupSummary.comparedChangeCount === record.changeCount;
   return hasProgress(record) && (hasLinkedChanges || !isContained);
 }
 

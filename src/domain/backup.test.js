@@ -48,6 +48,10 @@ describe('containsProgress', () => {
 
   test.each([
     ['a log', {logCount: 1}],
+    [
+      'a session',
+      {dailyActivity: {'2027-03-12': {reviewCount: 0, sessionCount: 1}}},
+    ],
     ['a star', {starredWordIds: ['tea']}],
     ['another completion of the same lesson', {completedAtMs: START_MS + 1}],
   ])('is false for a snapshot that lacks %s', (_description, options) => {
@@ -89,7 +93,8 @@ describe('needsSecondConfirmation', () => {
   const linkedRecord = createLinkedRecord();
   const unlinkedRecord = {...linkedRecord, backupLink: null};
   const containingSummary = createSummary({
-    containedChangeCount: linkedRecord.changeCount,
+    containsPhone: true,
+    comparedChangeCount: linkedRecord.changeCount,
   });
 
   test.each([
@@ -106,7 +111,10 @@ describe('needsSecondConfirmation', () => {
 
   test('is true for restoring over a change since the last backup', () => {
     const record = {...linkedRecord, changeCount: 99};
-    const summary = createSummary({containedChangeCount: 99});
+    const summary = createSummary({
+      containsPhone: true,
+      comparedChangeCount: 99,
+    });
 
     expect(needsSecondConfirmation(record, summary, 'backup')).toBe(true);
   });
@@ -122,7 +130,7 @@ describe('needsSecondConfirmation', () => {
   test('is true for restoring a larger backup that lacks the phone’s progress', () => {
     const summary = createSummary({
       reviewCount: 40,
-      containedChangeCount: null,
+      containsPhone: false,
     });
 
     expect(needsSecondConfirmation(linkedRecord, summary, 'backup')).toBe(true);

@@ -1,6 +1,6 @@
 import {createContext, useContext} from 'react';
 
-/** True in a step that is mounted ahead of its turn. It must not play, announce or time anything. */
+/** True in a step from its early mount until its activation. Meanwhile it must not play, announce or time anything. */
 const PreloadContext = createContext(false);
 
 export function useIsPreloaded() {

@@ -88,13 +88,13 @@ export function createBackupSlice(context) {
     const {record} = get();
     // Unreadable logs must not prevent a restore.
     const snapshot = await readSnapshot(record).catch(() => null);
-    const isContained =
-      snapshot !== null && containsProgress(backup.snapshot, snapshot);
     return {
       ...summarizeBackup(backup),
       isOnPhone:
         snapshot !== null && containsProgress(snapshot, backup.snapshot),
-      containedChangeCount: isContained ? record.changeCount : null,
+      containsPhone:
+        snapshot !== null && containsProgress(backup.snapshot, snapshot),
+      comparedChangeCount: record.changeCount,
     };
   }
 

@@ -16,9 +16,16 @@ export function createLifecycleSlice({set, get, adapters, services}) {
       : null;
   }
 
+  /** On iOS, any write after a failed read of the record can make its loss permanent. */
+  function refreshCourseIfReady() {
+    if (get().launchStatus === 'ready') {
+      get().refreshCourse();
+    }
+  }
+
   function handleManifestVersion(version) {
     if (version !== get().course?.version) {
-      get().refreshCourse();
+      refreshCourseIfReady();
     }
   }
 
@@ -40,7 +47,7 @@ export function createLifecycleSlice({set, get, adapters, services}) {
     const hasReconnected = isConnected && !get().isConnected;
     set({isConnected, isMetered});
     if (hasReconnected) {
-      get().refreshCourse();
+      refreshCourseIfReady();
     }
   }
 

@@ -46,8 +46,8 @@ export function createRecordSlice({set, get, adapters, services}) {
    * after AsyncStorage has discarded a database that it could not open.
    */
   async function removeProfileData() {
-    await adapters.tokenStore.deleteToken();
     await recordRepository.removeJournal();
+    await adapters.tokenStore.deleteToken();
     await logArchive.removeOtherSegments([]);
   }
 
@@ -58,13 +58,15 @@ export function createRecordSlice({set, get, adapters, services}) {
     isSaveFailing: false,
 
     /** Rejects when the stored record is unreadable, and then changes nothing. */
-    async loadRecord() {
-      const record = await recordRepository.loadRecord();
-      if (record) {
-        set({record, hasProfile: true});
-      } else {
-        await removeProfileData().catch(logBackgroundError);
-      }
+    loadRecord() {
+      return serialize(async () => {
+        const record = await recordRepository.loadRecord();
+        if (record) {
+          set({record, hasProfile: true});
+        } else {
+          await removeProfileData().catch(logBackgroundError);
+        }
+      });
     },
 
     createProfile() {
@@ -133,9 +135,7 @@ export function createRecordSlice({set, get, adapters, services}) {
       });
       await get().rescheduleReminders();
       // A launch that stopped at an unreadable record has not fetched the course.
-      if (get().course === null) {
-        get().refreshCourse();
-      }
+      get().refreshCourse();
     },
   };
 }

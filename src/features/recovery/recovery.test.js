@@ -28,6 +28,14 @@ test('an unreadable record shows the recovery screen and is not overwritten', as
   expect(adapters.storage.getItems()[RECORD_KEY]).toBe(TRUNCATED_RECORD);
 });
 
+test('nothing is written while the record is unreadable', async () => {
+  const {adapters} = await renderWithRecordText(TRUNCATED_RECORD);
+
+  await advanceTime(5000);
+
+  expect(adapters.storage.getWriteCount()).toBe(0);
+});
+
 test('a record from a newer app asks for an update', async () => {
   await renderWithRecordText('{"schemaVersion":99}');
 
@@ -56,7 +64,7 @@ test('"Start over" leads to Welcome after a confirmation', async () => {
   ).toBeOnTheScreen();
 });
 
-test('"Start over" fetches the course when none is cached', async () => {
+test('"Start over" offline, with no cached course, leads to a retry button', async () => {
   const device = createTestDevice({
     adapters: {storage: createFakeStorage({[RECORD_KEY]: TRUNCATED_RECORD})},
   });

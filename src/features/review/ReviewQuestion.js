@@ -33,7 +33,9 @@ export default function ReviewQuestion({
   const startMsRef = useRef(null);
   // performance.now() is monotonic, so a change of the clock does not affect it.
   useEffect(() => {
-    startMsRef.current = performance.now();
+    if (!isPreloaded) {
+      startMsRef.current = performance.now();
+    }
   }, [isPreloaded]);
   const getElapsedMs = () => performance.now() - startMsRef.current;
   const form = selectWordForm(word, speakerForm, item.reps);

@@ -162,6 +162,19 @@ describe('the preloaded next question', () => {
     ).toBeOnTheScreen();
   });
 
+  test('takes no keyboard focus', async () => {
+    await openReview(ITEMS);
+
+    const buttons = screen.getAllByLabelText('Reveal', {
+      includeHiddenElements: true,
+    });
+
+    expect(buttons.map(button => button.props.tabIndex)).toEqual([
+      undefined,
+      -1,
+    ]);
+  });
+
   test('is not announced', async () => {
     AccessibilityInfo.announceForAccessibility.mockClear();
 
