@@ -1,4 +1,4 @@
-import {useMemo} from 'react';
+import {memo, useMemo} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {radii, spacing, useTheme} from '../config/theme';
 import SectionLabel from './SectionLabel';
@@ -38,11 +38,7 @@ export default function WordSectionList({sections, renderWord, ...listProps}) {
     <FlatList
       data={rows}
       keyExtractor={row => row.word.id}
-      renderItem={({item}) => (
-        <CardSlice sectionTitle={item.sectionTitle} isLast={item.isLast}>
-          {renderWord(item.word)}
-        </CardSlice>
-      )}
+      renderItem={({item}) => <CardSlice row={item} renderWord={renderWord} />}
       initialNumToRender={INITIAL_ROW_COUNT}
       maxToRenderPerBatch={BATCH_ROW_COUNT}
       updateCellsBatchingPeriod={BATCH_INTERVAL_MS}
@@ -55,7 +51,9 @@ export default function WordSectionList({sections, renderWord, ...listProps}) {
   );
 }
 
-function CardSlice({sectionTitle, isLast, children}) {
+/** FlatList renders every mounted item again for each batch, so this is memoized. */
+const CardSlice = memo(function CardSlice({row, renderWord}) {
+  const {word, sectionTitle, isLast} = row;
   const {colors} = useTheme();
   return (
     <>
@@ -71,12 +69,12 @@ function CardSlice({sectionTitle, isLast, children}) {
         ]}>
         <View
           style={!isLast && [styles.divided, {borderColor: colors.divider}]}>
-          <SurfaceContext value="surface">{children}</SurfaceContext>
+          <SurfaceContext value="surface">{renderWord(word)}</SurfaceContext>
         </View>
       </View>
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   title: {marginTop: 2, marginBottom: spacing.md},
