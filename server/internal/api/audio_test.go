@@ -69,3 +69,12 @@ func TestAudioRejectsPathInKey(t *testing.T) {
 		server.Get("/audio/"+audioKey, nil).RequireError(t, http.StatusNotFound, model.ErrorCodeNotFound)
 	}
 }
+
+func TestAudioRejectsKeyOfValidLengthWithOtherCharacters(t *testing.T) {
+	t.Parallel()
+	const path = "/audio/0123456789abcdef-123456789abcdef.mp3"
+	server := servertest.StartServer(t)
+	server.WriteContentFile(t, path, []byte(audioBytes))
+
+	server.Get(path, nil).RequireError(t, http.StatusNotFound, model.ErrorCodeNotFound)
+}
