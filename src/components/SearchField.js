@@ -1,23 +1,18 @@
-import {useCallback, useDeferredValue} from 'react';
+import {useDeferredValue} from 'react';
+import {useStore} from 'zustand';
 import IconButton from './IconButton';
 import PillInput from './PillInput';
 
 /**
- * A search input with a clear button. Other props go to TextInput.
+ * A search input with a clear button.
  * @param {object} props
- * @param {string} props.value
- * @param {(text: string) => void} props.onChangeText
+ * @param {import('./useSearchStore').SearchStore} props.searchStore
  * @param {string} props.placeholder Also the accessible name.
  */
-export default function SearchField({
-  value,
-  onChangeText,
-  placeholder,
-  ...inputProps
-}) {
+export default function SearchField({searchStore, placeholder}) {
+  const {text, setText, clearText, markFocused} = useStore(searchStore);
   // Mounting the button must not delay the first results.
-  const canClear = useDeferredValue(value !== '');
-  const clearText = useCallback(() => onChangeText(''), [onChangeText]);
+  const canClear = useDeferredValue(text !== '');
 
   return (
     <PillInput
@@ -26,8 +21,9 @@ export default function SearchField({
       icon="magnify"
       enterKeyHint="search"
       placeholder={placeholder}
-      value={value}
-      onChangeText={onChangeText}
+      value={text}
+      onChangeText={setText}
+      onFocus={markFocused}
       trailing={
         canClear && (
           <IconButton
@@ -38,7 +34,6 @@ export default function SearchField({
           />
         )
       }
-      {...inputProps}
     />
   );
 }

@@ -1,19 +1,23 @@
 import {useDeferredValue} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useStore} from 'zustand';
 import {useTheme} from '../config/theme';
 import Layer from './Layer';
+import {selectQuery} from './useSearchStore';
 
 /**
  * Covers `children` with `results` while there is a query. The children stay
  * mounted, and so keep their scroll position. It belongs in `<Screen body="list">`.
  * @param {object} props
- * @param {ReturnType<import('./useWordSearch').default>} props.search
- * @param {React.ReactNode} props.results Preloaded once the field has been focused.
- * @param {React.ReactNode} props.children A memoized component.
+ * @param {import('./useSearchStore').SearchStore} props.searchStore
+ * @param {React.ReactNode} props.results Preloaded while the keyboard opens.
  */
-export default function SearchLayers({search, results, children}) {
+export default function SearchLayers({searchStore, results, children}) {
   const {colors} = useTheme();
-  const hasQuery = search.query !== '';
+  const hasQuery = useStore(searchStore, state => selectQuery(state) !== '');
+  const shouldPreload = useDeferredValue(
+    useStore(searchStore, state => state.hasBeenFocused),
+  );
   const areResultsActive = useDeferredValue(hasQuery);
   return (
     <View style={styles.layers}>
@@ -26,7 +30,7 @@ export default function SearchLayers({search, results, children}) {
         isVisible={hasQuery}
         isActive={areResultsActive}
         style={{backgroundColor: colors.background}}>
-        {(hasQuery || search.isPrepared) && results}
+        {(hasQuery || shouldPreload) && results}
       </Layer>
       {/* Absorbs touches while the visible layer is not yet the active one. */}
       {hasQuery !== areResultsActive && (

@@ -5,7 +5,7 @@ import ScreenHeader from '../../components/ScreenHeader';
 import SearchField from '../../components/SearchField';
 import SearchLayers from '../../components/SearchLayers';
 import SearchResults from '../../components/SearchResults';
-import useWordSearch from '../../components/useWordSearch';
+import useSearchStore from '../../components/useSearchStore';
 import {isFormalMatch} from '../../domain/formalMatch';
 import {useAppStore} from '../../store/AppContext';
 import PhraseRow from './PhraseRow';
@@ -14,8 +14,7 @@ import SituationMenu from './SituationMenu';
 /** Route params: an optional `{query}` to start with. */
 export default function PhrasebookScreen({navigation, route}) {
   const words = useAppStore(state => state.course.words);
-  const search = useWordSearch(words, route.params?.query);
-  const {query, matches, fieldProps} = search;
+  const searchStore = useSearchStore(route.params?.query);
 
   return (
     <Screen
@@ -23,29 +22,29 @@ export default function PhrasebookScreen({navigation, route}) {
       header={
         <>
           <ScreenHeader title="Phrasebook" onBack={navigation.goBack} />
-          <SearchField placeholder="Search phrases" {...fieldProps} />
+          <SearchField placeholder="Search phrases" searchStore={searchStore} />
         </>
       }>
       <SearchLayers
-        search={search}
+        searchStore={searchStore}
         results={
           <SearchResults
-            query={query}
-            words={matches}
-            renderWord={word => (
+            searchStore={searchStore}
+            words={words}
+            renderWord={(word, query) => (
               <PhraseRow word={word} showsFormal={isFormalMatch(word, query)} />
             )}
-            emptyView={
+            renderEmptyView={() => (
               <NoResultsCard
                 title="No phrase found"
                 text="Try one word: in English, in Arabic script, or spelled the way it sounds.">
                 <Button
                   compact
                   label="Browse by situation"
-                  onPress={() => fieldProps.onChangeText('')}
+                  onPress={searchStore.getState().clearText}
                 />
               </NoResultsCard>
-            }
+            )}
           />
         }>
         <SituationMenu />

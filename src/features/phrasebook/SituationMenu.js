@@ -1,5 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import {memo} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {formatCount} from '../../components/formatText';
 import IconTile from '../../components/IconTile';
@@ -12,7 +11,7 @@ import {useAppStore} from '../../store/AppContext';
 import SituationTile from './SituationTile';
 
 /** Links to the starred phrases and to each unit. */
-function SituationMenu() {
+export default function SituationMenu() {
   const {navigate} = useNavigation();
   const contentStyle = useListContentStyle();
   const course = useAppStore(state => state.course);
@@ -62,8 +61,6 @@ function StarredRow() {
     />
   );
 }
-
-export default memo(SituationMenu);
 
 const styles = StyleSheet.create({
   content: {gap: spacing.section, paddingTop: 2},

@@ -1,10 +1,15 @@
-import {useCallback, useMemo, useState} from 'react';
+import {useNavigation} from '@react-navigation/native';
+import {useMemo, useState} from 'react';
+import AppText from '../../components/AppText';
 import {useIsLargeText} from '../../components/FontScaleContext';
+import {formatCount} from '../../components/formatText';
 import Screen from '../../components/Screen';
+import ScreenHeader from '../../components/ScreenHeader';
 import SearchField from '../../components/SearchField';
 import SearchLayers from '../../components/SearchLayers';
 import SearchResults from '../../components/SearchResults';
-import useWordSearch from '../../components/useWordSearch';
+import useSearchStore from '../../components/useSearchStore';
+import WordSectionList from '../../components/WordSectionList';
 import {isFormalMatch} from '../../domain/formalMatch';
 import {
   filterSections,
@@ -12,17 +17,16 @@ import {
   listSectionWords,
 } from '../../domain/wordSections';
 import {useAppStore} from '../../store/AppContext';
-import LearnedSections from './LearnedSections';
 import LearnedWordRow from './LearnedWordRow';
 import NoMatchView from './NoMatchView';
 import StrengthFilter from './StrengthFilter';
-import WordListHeader from './WordListHeader';
 
 /**
  * The learner's words, with search and the strength filter.
  * @param {{sections: import('../../domain/wordSections').WordSection[]}} props
  */
 export default function LearnedWordList({sections}) {
+  const {goBack} = useNavigation();
   const isLargeText = useIsLargeText();
   const reviewItems = useAppStore(state => state.record.reviewItems);
   const [strength, setStrength] = useState(null);
@@ -38,53 +42,66 @@ export default function LearnedWordList({sections}) {
     () => listSectionWords(filteredSections),
     [filteredSections],
   );
-  const search = useWordSearch(words);
-  const {query} = search;
-  const clearFilter = useCallback(() => setStrength(null), []);
+  const searchStore = useSearchStore();
+
+  function renderWord(word, query = '') {
+    return (
+      <LearnedWordRow
+        word={word}
+        strength={strengths.get(word.id)}
+        showsFormal={isFormalMatch(word, query)}
+      />
+    );
+  }
+
+  function renderEmptyView(query) {
+    return (
+      <NoMatchView
+        query={query}
+        strength={strength}
+        onClearFilter={() => setStrength(null)}
+      />
+    );
+  }
 
   return (
     <Screen
       body="list"
       header={
         <>
-          <WordListHeader wordCount={words.length} />
+          <ScreenHeader
+            title="Word list"
+            onBack={goBack}
+            trailing={
+              <AppText variant="caption" maxFontSizeMultiplier={1.3}>
+                {formatCount(words.length, 'word')}
+              </AppText>
+            }
+          />
           <SearchField
             placeholder={
               isLargeText ? 'Search words' : 'Search Egyptian or English'
             }
-            {...search.fieldProps}
+            searchStore={searchStore}
           />
           <StrengthFilter value={strength} onChange={setStrength} />
         </>
       }>
       <SearchLayers
-        search={search}
+        searchStore={searchStore}
         results={
           <SearchResults
-            query={query}
-            words={search.matches}
-            renderWord={word => (
-              <LearnedWordRow
-                word={word}
-                strength={strengths.get(word.id)}
-                showsFormal={isFormalMatch(word, query)}
-              />
-            )}
-            emptyView={
-              <NoMatchView
-                query={query}
-                strength={strength}
-                onClearFilter={clearFilter}
-              />
-            }
+            searchStore={searchStore}
+            words={words}
+            renderWord={renderWord}
+            renderEmptyView={renderEmptyView}
           />
         }>
-        <LearnedSections
+        <WordSectionList
           key={strength}
           sections={filteredSections}
-          strengths={strengths}
-          strength={strength}
-          onClearFilter={clearFilter}
+          renderWord={renderWord}
+          ListEmptyComponent={renderEmptyView('')}
         />
       </SearchLayers>
     </Screen>

@@ -1,4 +1,3 @@
-import {memo} from 'react';
 import ChipGroup from '../../components/ChipGroup';
 import useIsNarrowLayout from '../../components/useIsNarrowLayout';
 
@@ -16,7 +15,7 @@ const OPTIONS = [
  * @param {import('../../domain/types').Strength | null} props.value Null for all.
  * @param {(value: import('../../domain/types').Strength | null) => void} props.onChange
  */
-function StrengthFilter({value, onChange}) {
+export default function StrengthFilter({value, onChange}) {
   const isNarrow = useIsNarrowLayout(MINIMUM_REGULAR_WIDTH);
   return (
     <ChipGroup
@@ -28,5 +27,3 @@ function StrengthFilter({value, onChange}) {
     />
   );
 }
-
-export default memo(StrengthFilter);
