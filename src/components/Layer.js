@@ -13,6 +13,7 @@ export default function Layer({isVisible, isActive, style, children}) {
     <View
       collapsable={false}
       aria-hidden={!isActive}
+      // Blocks keyboard focus in a browser. A phone ignores it; see AppPressable.
       inert={!isActive}
       style={[
         StyleSheet.absoluteFill,

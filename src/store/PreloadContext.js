@@ -1,6 +1,9 @@
 import {createContext, useContext} from 'react';
 
-/** True in a step from its early mount until its activation. Meanwhile it must not play, announce or time anything. */
+/**
+ * True from a step's preload until its activation. While it is true, the step
+ * must not play audio, make an announcement or start a timer.
+ */
 const PreloadContext = createContext(false);
 
 export function useIsPreloaded() {
